@@ -3,10 +3,7 @@ import type { Exercise } from '@/models/exercise';
 import type { ExerciseIndex } from './exerciseIndex';
 import { normalizeExerciseName } from './exerciseName';
 import { listCanonicalWords } from './lookupKey';
-import { getSearchDocument } from './searchDocument';
-
-/** Fields in descending order of match quality. */
-const SEARCH_FIELDS = ['nameWords', 'aliasWords', 'labelWords'] as const;
+import { getSearchDocument, type SearchDocument } from './searchDocument';
 
 const alphabeticalCache = new WeakMap<ExerciseIndex, readonly Exercise[]>();
 
@@ -47,7 +44,8 @@ function compareNames(first: Exercise, second: Exercise): number {
 
 /** Lists matches by descending quality, starting with the exercise that `query` resolves to. */
 function listMatches(index: ExerciseIndex, query: string): Exercise[] {
-  const spellings = [normalizeExerciseName(query).split(' '), listCanonicalWords(query)];
+  const normalizedQuery = normalizeExerciseName(query);
+  const spellings = [normalizedQuery.split(' '), listCanonicalWords(query)];
   const prefixLists = spellings.map((words) => words.map((word) => ` ${word}`));
   const containsQuery = (words: string): boolean =>
     prefixLists.some((prefixes) => prefixes.every((prefix) => words.includes(prefix)));
@@ -55,9 +53,16 @@ function listMatches(index: ExerciseIndex, query: string): Exercise[] {
   const candidates = index.exercises.filter((exercise) =>
     containsQuery(getSearchDocument(exercise).labelWords),
   );
-  const rankedMatches = SEARCH_FIELDS.flatMap((field) =>
-    candidates.filter((exercise) => containsQuery(getSearchDocument(exercise)[field])),
+  // In descending order of match quality.
+  const matchTests: ((document: SearchDocument) => boolean)[] = [
+    ({ normalizedName }) => ` ${normalizedName} `.includes(` ${normalizedQuery} `),
+    ({ normalizedName }) => normalizedName.startsWith(normalizedQuery),
+    ({ nameWords }) => containsQuery(nameWords),
+    ({ aliasWords }) => containsQuery(aliasWords),
+  ];
+  const rankedMatches = matchTests.flatMap((isMatch) =>
+    candidates.filter((exercise) => isMatch(getSearchDocument(exercise))),
   );
   const exactMatch = index.findByName(query);
-  return [...new Set(exactMatch ? [exactMatch, ...rankedMatches] : rankedMatches)];
+  return [...new Set([...(exactMatch ? [exactMatch] : []), ...rankedMatches, ...candidates])];
 }

@@ -13,6 +13,8 @@ const WORD_SYNONYMS = new Map([
   ['calve', 'calf'],
   ['ext', 'extension'],
   ['pause', 'paused'],
+  ['sitting', 'seated'],
+  ['supinated', 'underhand'],
   ['legged', 'leg'],
   ['abductor', 'abduction'],
   ['adductor', 'adduction'],
@@ -23,7 +25,9 @@ const WORD_SYNONYMS = new Map([
 const PHRASE_RULES: readonly [pattern: RegExp, replacement: string][] = [
   [/\b(high|low) (?:to )?(high|low)\b/g, '$1to$2'],
   [/\b(pull|push|chin|sit|step|press|warm|muscle) (up|down|over)\b/g, '$1$2'],
-  [/\b(?:one|1|single) (arm|leg)\b/g, 'single$1'],
+  [/\b(?:one|1|single) arm\b/g, 'singlearm'],
+  // "Leg" stays a word, since "single-leg press" also means "leg press, single leg".
+  [/\b(?:one|1|single) leg\b/g, 'singleleg leg'],
   [/\bskull crusher\b/g, 'skullcrusher'],
   [/\bdead lift\b/g, 'deadlift'],
   [/\bbody weight\b/g, 'bodyweight'],
