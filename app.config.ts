@@ -1,8 +1,10 @@
+// Lets Expo's config loader import TypeScript modules.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-
-const palette = { page: '#12181D', accent: '#7CC4FF' };
+import { palette } from './src/theme/palette';
 
 const APP_ID = 'app.tonus.coach';
 const SCHEME = 'tonus';

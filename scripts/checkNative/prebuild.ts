@@ -8,7 +8,7 @@ const PREBUILD_INPUTS = [
   'app.config.ts',
   'plugins',
   'assets/branding',
-  'src/theme',
+  'src/theme/palette.ts',
 ];
 
 /** Generates `android/` and `ios/` in `outputDirectory`; prebuild writes beside the app config. */
