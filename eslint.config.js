@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
 
@@ -53,7 +53,7 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@(dev)?/' },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -51,6 +51,13 @@ export const MUSCLE_LABELS: Record<Muscle, string> = {
   neck: 'Neck',
 };
 
+export const MUSCLE_REGIONS: readonly { label: string; muscles: readonly Muscle[] }[] = [
+  { label: 'Chest and shoulders', muscles: ['chest', 'front_delts', 'side_delts', 'rear_delts'] },
+  { label: 'Back and neck', muscles: ['lats', 'upper_back', 'lower_back', 'neck'] },
+  { label: 'Arms and core', muscles: ['biceps', 'triceps', 'forearms', 'abs', 'obliques'] },
+  { label: 'Legs', muscles: ['quads', 'hamstrings', 'glutes', 'adductors', 'calves'] },
+];
+
 export type Familiarity = 'new' | 'familiar' | 'trained';
 export type RecoveryStatus = 'ready' | 'recovering' | 'fatigued';
 

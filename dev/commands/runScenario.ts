@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { UserError } from '@/models/userError';
+import { saveCheckIn } from '@/services/checkIns';
+import { syncHealth } from '@/services/healthSync/syncHealth';
+import { saveSession } from '@/services/sessions/saveSession';
+import { storedSettings } from '@/services/storedValues';
+import type { NodeContext } from '@dev/node/nodeContext';
+import { seedOnboarding } from '@dev/sampleData/seed';
+
+import { resolveArgumentPath, runJsonCommand, withTemporaryContext } from './command';
+import { reportDays } from './dayReport';
+import { reportMuscles } from './muscleReport';
+import { scenarioSchema, type Scenario } from './scenarioSchema';
+import { reportSessions } from './sessionReport';
+
+const USAGE = 'Usage: npm run run-scenario -- FILE [--write-backup FILE] [--restore FILE]';
+
+function readScenario(filePath: string): Scenario {
+  const result = scenarioSchema.safeParse(
+    JSON.parse(new TextDecoder().decode(readFileSync(filePath))),
+  );
+  if (!result.success)
+    throw new UserError(`Invalid scenario ${filePath}:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+async function applyScenario(context: NodeContext, scenario: Scenario): Promise<void> {
+  await seedOnboarding(context);
+  const settings = await storedSettings.load(context.storage);
+  for (const session of scenario.sessions) await saveSession(context, session, settings);
+  for (const { date, ...checkIn } of scenario.checkIns) await saveCheckIn(context, date, checkIn);
+  context.healthSource.state.samples = scenario.samples;
+  context.healthSource.state.workouts = scenario.workouts;
+  await syncHealth(context, settings);
+}
+
+runJsonCommand(async () => {
+  const { positionals } = parseArgs({ allowPositionals: true });
+  if (positionals[0] === undefined) throw new UserError(USAGE);
+  const scenario = readScenario(resolveArgumentPath(positionals[0]));
+  if (scenario.timeZone) process.env.TZ = scenario.timeZone;
+
+  return withTemporaryContext(scenario.now, async (context) => {
+    await applyScenario(context, scenario);
+    return {
+      days: await reportDays(context),
+      muscles: await reportMuscles(context),
+      sessions: await reportSessions(context),
+    };
+  });
+});

@@ -1,0 +1,41 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type { FixtureName } from '@dev/fixtures';
+
+/** A Thursday morning. */
+const DEFAULT_NOW = '2027-01-14T08:00';
+
+/** Fails a test whose page throws or requests anything outside the preview's origin. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.stack}`));
+    page.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL)
+        problems.push(`External request: ${url}`);
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
+
+export async function openApp(
+  page: Page,
+  fixture: FixtureName = 'established',
+  now = DEFAULT_NOW,
+): Promise<void> {
+  await page.goto(`/?fixture=${fixture}&now=${now}`);
+  await page.getByRole('heading').first().waitFor({ timeout: 100_000 });
+}
+
+/** Clicks the visible control named `name`; screens below the current one stay in the DOM. */
+export function clickControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
+): Promise<void> {
+  return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last().click();
+}

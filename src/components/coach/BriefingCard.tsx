@@ -1,0 +1,5 @@
+import type { TodaySnapshot } from '@/models/today';
+
+export function BriefingCard(_props: { snapshot: TodaySnapshot }): null {
+  return null;
+}

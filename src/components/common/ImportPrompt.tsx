@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListCard, ListRow } from '@/components/ui';
+
+/** Offers the CSV import wherever an empty history leaves a screen bare. */
+export function ImportPrompt(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="tray-arrow-down"
+        title="Bring your history"
+        subtitle="From Strong, Hevy or FitNotes"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, ProgressBar, Row, Stack, Text, Touchable, useIsCompact } from '@/components/ui';
+import { getRecoveryStatus } from '@/domain/muscles/fatigue';
+import { MUSCLE_LABELS, type Muscle, type MuscleState } from '@/models/muscle';
+import { sizes, spacing, type Tone } from '@/theme/tokens';
+import { RECOVERY_TONES } from '@/theme/tones';
+import { formatRelativeDateTime } from '@/utils/format';
+
+interface MuscleBarRowProps {
+  muscle: Muscle;
+  subtitle: string;
+  /** The bar's length, from 0 to 1. */
+  share: number;
+  tone: Tone;
+  valueText: string;
+  /** Shown after the name. */
+  badge?: ReactNode;
+  onPress?: () => void;
+}
+
+export function MuscleBarRow({
+  muscle,
+  subtitle,
+  share,
+  tone,
+  valueText,
+  badge,
+  onPress,
+}: MuscleBarRowProps): ReactElement {
+  const isCompact = useIsCompact();
+  const content = (
+    <>
+      <Stack isFlexible>
+        <Row isWrapping gap="xs">
+          <Text variant="label">{MUSCLE_LABELS[muscle]}</Text>
+          {badge}
+        </Row>
+        <Text variant="detail">{subtitle}</Text>
+      </Stack>
+      <View style={isCompact ? styles.compactBar : styles.bar}>
+        <ProgressBar share={share} tone={tone} />
+      </View>
+      <Text variant="label" align="right" style={styles.value}>
+        {valueText}
+      </Text>
+      {onPress && <Icon name="chevron-right" />}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function describeReadyTime(readyAt: number | null, now: number): string {
+  return readyAt === null ? 'Ready' : `Ready ${formatRelativeDateTime(readyAt, now)}`;
+}
+
+interface MuscleRecoveryRowProps extends Partial<
+  Pick<MuscleBarRowProps, 'subtitle' | 'badge' | 'onPress'>
+> {
+  state: MuscleState;
+  now: number;
+}
+
+/** A muscle's recovery, by default with its ready time. */
+export function MuscleRecoveryRow({
+  state,
+  now,
+  subtitle = describeReadyTime(state.readyAt, now),
+  ...props
+}: MuscleRecoveryRowProps): ReactElement {
+  return (
+    <MuscleBarRow
+      muscle={state.muscle}
+      subtitle={subtitle}
+      share={state.recoveryPct / 100}
+      tone={RECOVERY_TONES[getRecoveryStatus(state.recoveryPct)]}
+      valueText={`${state.recoveryPct}%`}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.primaryButton,
+    paddingVertical: spacing.sm,
+  },
+  bar: { width: '26%' },
+  compactBar: { width: '16%' },
+  value: { minWidth: sizes.iconTile },
+});

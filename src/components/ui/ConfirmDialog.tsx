@@ -1,0 +1,72 @@
+import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Details between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = true,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  if (!isOpen) return null;
+  return (
+    <AlertDialog isOpen onClose={isBusy ? undefined : onCancel}>
+      <AlertDialogBackdrop />
+      <AlertDialogContent aria-label={title}>
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <Stack gap="sm">
+            <Text variant="cardTitle" role="heading">
+              {title}
+            </Text>
+            <Text>{message}</Text>
+          </Stack>
+          {children}
+          <Stack gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
+          </Stack>
+        </ScrollView>
+      </AlertDialogContent>
+    </AlertDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.xl, gap: spacing.lg },
+});

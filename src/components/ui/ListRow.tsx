@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type Tone } from '@/theme/tokens';
+
+import { Icon, IconTile, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** A value or control at the trailing edge. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to whether the row is pressable. */
+  hasChevron?: boolean;
+  /** Set it to make the row one choice of a radio group. */
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  onPress,
+  isSelected,
+  hasChevron = onPress !== undefined && isSelected === undefined,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <Stack isFlexible>
+        <Text variant="rowTitle">{title}</Text>
+        {subtitle && <Text variant="detail">{subtitle}</Text>}
+      </Stack>
+      {trailing}
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size="lg"
+          color={isSelected ? 'accent' : 'textSecondary'}
+        />
+      )}
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    paddingVertical: spacing.md,
+  },
+});

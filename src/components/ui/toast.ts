@@ -1,0 +1,36 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Toast from 'react-native-root-toast';
+
+import { colors, radii, sizes, spacing, textVariants } from '@/theme/tokens';
+
+const ERROR_DURATION_MS = 5000;
+
+let visibleToast: unknown;
+
+export function showToast(message: string, kind: 'success' | 'error' = 'success'): void {
+  if (visibleToast) Toast.hide(visibleToast);
+  visibleToast = Toast.show(message, {
+    // At the top, where it covers neither the tab bar nor a form's main action.
+    position: spacing.sm,
+    duration: kind === 'error' ? ERROR_DURATION_MS : Toast.durations.LONG,
+    opacity: 1,
+    shadow: false,
+    containerStyle: [
+      styles.container,
+      { borderColor: kind === 'error' ? colors.red : colors.green },
+    ],
+    textStyle: styles.text,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const styles = StyleSheet.create({
+  container: {
+    backgroundColor: colors.raised,
+    borderWidth: sizes.hairline,
+    borderRadius: radii.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { ...textVariants.label, color: colors.text },
+});

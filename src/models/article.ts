@@ -1,0 +1,2 @@
+export type ArticleId =
+  'score' | 'hrv' | 'rhr' | 'sleep' | 'load' | 'acwr' | 'doms' | 'recovery' | 'records' | 'watch';

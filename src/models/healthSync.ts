@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { healthAccessSchema, SIGNAL_KINDS } from './health';
+import { instantSchema } from './time';
+
+/** Sleep comes first because its episodes decide which HRV samples count. */
+export const SYNC_KINDS = ['sleep', 'hrv', 'rhr', 'workout'] as const;
+const syncKindSchema = z.enum([...SIGNAL_KINDS, 'workout']);
+export type SyncKind = z.infer<typeof syncKindSchema>;
+
+/** The outcome of the latest sync. It describes this phone, so a backup omits it. */
+export const syncRecordSchema = z.object({
+  access: healthAccessSchema.nullable().default(null),
+  completedAt: instantSchema.nullable().default(null),
+  /** When each kind last returned data. An empty read leaves it, so a late grant reads everything. */
+  lastDataReadAt: z.partialRecord(syncKindSchema, instantSchema).default({}),
+  /** The end of the newest record of any kind that a sync has returned. */
+  newestRecordAt: instantSchema.nullable().default(null),
+  failures: z
+    .partialRecord(syncKindSchema, z.enum(['permission', 'quota', 'timeout', 'unknown']))
+    .default({}),
+});
+export type SyncRecord = z.infer<typeof syncRecordSchema>;
+
+export const EMPTY_SYNC_RECORD: SyncRecord = syncRecordSchema.parse({});
+
+export type HealthStatus =
+  | 'connected'
+  /** Access was skipped or denied. */
+  | 'notConnected'
+  | 'revoked'
+  | 'unavailable'
+  /** Nothing recent arrived; on iOS this is also how a denial appears. */
+  | 'noData'
+  | 'failed';

@@ -1,0 +1,38 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileAccess, SharedFile } from './fileAccess';
+
+const EXPORT_DIRECTORY_NAME = 'Exports';
+/** expo-document-picker copies each picked file into this cache directory. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
+const FILE_TYPES: Record<SharedFile['type'], { mimeType: string; UTI: string }> = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+};
+
+export const deviceFileAccess: FileAccess = {
+  async pickFile() {
+    // Providers report CSV and JSON under many MIME types, so the content decides.
+    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+  },
+
+  async shareFile({ name, type, text }) {
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, FILE_TYPES[type]);
+  },
+
+  async deleteTemporaryFiles() {
+    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
+};

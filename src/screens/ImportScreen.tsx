@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { StackHeader } from '@/components/common/StackHeader';
+import { Screen } from '@/components/ui';
+
+export function ImportScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Import" />
+    </Screen>
+  );
+}

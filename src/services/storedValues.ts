@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+
+import { syncRecordSchema, type SyncRecord } from '@/models/healthSync';
+import { settingsSchema, type Settings } from '@/models/settings';
+import type { KeyValueStorage } from '@/platform/keyValueStorage';
+
+/** A JSON object under one storage key. Its schema supplies the defaults of missing fields. */
+interface StoredValue<Value> {
+  load(storage: KeyValueStorage): Promise<Value>;
+  save(storage: KeyValueStorage, value: Value): Promise<void>;
+}
+
+function defineStoredValue<Value>(key: string, schema: z.ZodType<Value>): StoredValue<Value> {
+  return {
+    load: async (storage) => schema.parse(JSON.parse((await storage.getItem(key)) ?? '{}')),
+    save: (storage, value) => storage.setItem(key, JSON.stringify(schema.parse(value))),
+  };
+}
+
+export const storedSettings: StoredValue<Settings> = defineStoredValue(
+  'tonus.settings',
+  settingsSchema,
+);
+export const storedSyncRecord: StoredValue<SyncRecord> = defineStoredValue(
+  'tonus.syncRecord',
+  syncRecordSchema,
+);
