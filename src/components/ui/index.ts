@@ -5,6 +5,7 @@ export { Button, IconButton } from './Button';
 export { Card, CardHeader, Divider, ListCard } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { EffortScale } from './EffortScale';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Figure } from './Figure';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+
+import { SESSION_LIMITS } from '@/models/session';
+import { addAlpha, colors, FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
+import { clampNumber } from '@/utils/math';
+
+import { IconButton } from './Button';
+import { CardHeader } from './Card';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { playSelectionHaptic } from './haptics';
+
+interface EffortScaleProps {
+  value: number | null;
+  onChange: (rpe: number) => void;
+  /** Makes the rating optional by offering a button that removes it. */
+  onClear?: () => void;
+}
+
+const LABEL = 'Session effort';
+/** Indexed by RPE − 1. */
+const DESCRIPTIONS = [
+  'Very easy',
+  'Easy',
+  'Light',
+  'Moderate',
+  'Steady',
+  'Challenging',
+  'Hard',
+  'Very hard',
+  'Near limit',
+  'All out',
+];
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const { min: MIN_RPE, max: MAX_RPE } = SESSION_LIMITS.rpe;
+
+/** The RPE row with its heading. Screen readers get one adjustable control, not ten buttons. */
+export function EffortScale({ value, onChange, onClear }: EffortScaleProps): ReactElement {
+  const valueText = value === null ? 'Not rated' : `RPE ${value} · ${DESCRIPTIONS[value - 1]}`;
+
+  function selectRpe(rpe: number): void {
+    playSelectionHaptic();
+    onChange(rpe);
+  }
+
+  function handleAdjust({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    selectRpe(clampNumber((value ?? 0) + step, MIN_RPE, MAX_RPE));
+  }
+
+  return (
+    <Stack gap="md">
+      <CardHeader caption={LABEL}>
+        <Row gap="none">
+          <Text variant="label" color={value === null ? 'textSecondary' : 'text'}>
+            {valueText}
+          </Text>
+          {onClear && value !== null && (
+            <Stack style={styles.clearButton}>
+              <IconButton
+                icon="close-circle-outline"
+                accessibilityLabel="Clear effort"
+                isPlain
+                onPress={onClear}
+              />
+            </Stack>
+          )}
+        </Row>
+      </CardHeader>
+      <Row
+        accessible
+        role="slider"
+        aria-label={LABEL}
+        aria-valuemin={MIN_RPE}
+        aria-valuemax={MAX_RPE}
+        aria-valuenow={value ?? undefined}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAdjust}
+        gap="xs"
+      >
+        {DESCRIPTIONS.map((description, index) => {
+          const rpe = index + 1;
+          return (
+            <Touchable
+              key={description}
+              role="none"
+              accessible={false}
+              importantForAccessibility="no"
+              onPress={() => selectRpe(rpe)}
+              style={[
+                styles.step,
+                rpe < (value ?? 0) && styles.filled,
+                rpe === value && styles.selected,
+              ]}
+            >
+              <Text
+                variant="label"
+                color={rpe === value ? 'onAccent' : 'text'}
+                maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+              >
+                {rpe}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends into the card's padding, so the heading keeps its height.
+  clearButton: { marginVertical: -spacing.lg, marginRight: -spacing.md },
+  step: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.bar,
+    backgroundColor: colors.raised,
+  },
+  filled: { backgroundColor: addAlpha(colors.accent, 0.22) },
+  selected: { backgroundColor: colors.accent },
+});

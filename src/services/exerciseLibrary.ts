@@ -1,0 +1,18 @@
+import { selectRecentExerciseIds } from '@/database/exerciseUsageQueries';
+import type { ExerciseIndex } from '@/domain/exercises/exerciseIndex';
+
+import type { ServiceContext } from './context';
+import { readExerciseIndex } from './exerciseIndex';
+
+export interface ExerciseLibrary {
+  index: ExerciseIndex;
+  /** Most recently logged first. */
+  recentIds: string[];
+}
+
+export function loadExerciseLibrary(context: ServiceContext): Promise<ExerciseLibrary> {
+  return context.database.read(async (sql) => ({
+    index: await readExerciseIndex(sql),
+    recentIds: await selectRecentExerciseIds(sql),
+  }));
+}
