@@ -22,7 +22,11 @@ export const useSyncStore = create<SyncState>(() => ({
   errorMessage: null,
 }));
 
-let runningSync: Promise<void> | null = null;
+/** Settles when every requested sync has finished. */
+let latestSync: Promise<void> = Promise.resolve();
+/** The sync that is requested but has not started. */
+let queuedSync: Promise<void> | null = null;
+let isSuspended = false;
 
 async function runSync(context: ServiceContext): Promise<void> {
   useSyncStore.setState({ progress: 0 });
@@ -40,16 +44,41 @@ async function runSync(context: ServiceContext): Promise<void> {
       errorMessage: describeError(error, 'Your health data couldn’t be updated.'),
     });
   } finally {
-    runningSync = null;
     useSyncStore.setState({ progress: null });
     invalidateScreenData();
   }
 }
 
-/** Starts a sync, or joins the running one. A failure appears in the store, not as a rejection. */
+/**
+ * Starts a sync. Requests during a running one share a single sync after it, because it read the
+ * access state before they were made. A failure appears in the store, not as a rejection.
+ */
 export function startHealthSync(context: ServiceContext): Promise<void> {
-  runningSync ??= runSync(context);
-  return runningSync;
+  queuedSync ??= latestSync.then(() => {
+    queuedSync = null;
+    return isSuspended ? undefined : runSync(context);
+  });
+  latestSync = queuedSync;
+  return latestSync;
+}
+
+/** Resolves when every sync requested so far has finished. */
+export function waitForHealthSync(): Promise<void> {
+  return latestSync;
+}
+
+/**
+ * Runs `task` after the running sync, and drops every other sync until `task` settles. Use it to
+ * delete or replace all data, which a sync would otherwise write over.
+ */
+export async function runWithoutHealthSync<Result>(task: () => Promise<Result>): Promise<Result> {
+  isSuspended = true;
+  try {
+    await waitForHealthSync();
+    return await task();
+  } finally {
+    isSuspended = false;
+  }
 }
 
 /** Shows the system's permission prompt and returns whether reading may now succeed. */

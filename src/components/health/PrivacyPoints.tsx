@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { ListCard, ListRow } from '@/components/ui';
+
+export function PrivacyPoints(): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        icon="cellphone-lock"
+        title="Stays on this phone"
+        subtitle="Every score is worked out and stored here."
+      />
+      <ListRow
+        icon="account-off-outline"
+        title="No account, no tracking"
+        subtitle="No ads, no analytics and no internet connection."
+      />
+      <ListRow
+        icon="heart-pulse"
+        title="Health data is read-only"
+        subtitle="You choose what Tonus reads. It changes nothing."
+      />
+      <ListRow
+        icon="export-variant"
+        title="You decide what leaves"
+        subtitle="Only the exports and backups that you share."
+      />
+    </ListCard>
+  );
+}
