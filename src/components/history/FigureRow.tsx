@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Figure,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsCompact,
+  type IconName,
+} from '@/components/ui';
+import { sizes, spacing, type Tone } from '@/theme/tokens';
+
+interface FigureRowProps {
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  value: string;
+  unit: string;
+  accessibilityLabel: string;
+  onPress: () => void;
+  /** Badges after the title. */
+  children?: ReactNode;
+}
+
+/** A pressable list row with badges and a trailing number. */
+export function FigureRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  value,
+  unit,
+  accessibilityLabel,
+  onPress,
+  children,
+}: FigureRowProps): ReactElement {
+  const isCompact = useIsCompact();
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <Stack isFlexible gap="xxs">
+        <Row isWrapping gap="none" style={styles.titleRow}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {children}
+        </Row>
+        <Text variant="detail">{subtitle}</Text>
+      </Stack>
+      {isCompact ? (
+        <Stack align="flex-end">
+          <Text variant="rowTitle">{value}</Text>
+          <Text variant="detail">{unit}</Text>
+        </Stack>
+      ) : (
+        <Figure variant="rowTitle" value={value} unit={unit} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    paddingVertical: spacing.md,
+  },
+  titleRow: { columnGap: spacing.sm, rowGap: spacing.xxs },
+  title: { flexShrink: 1 },
+});

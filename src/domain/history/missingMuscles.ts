@@ -1,0 +1,7 @@
+import { isResistanceType } from '@/models/activity';
+import type { Session } from '@/models/session';
+
+/** Only an imported workout can be in this state; it adds load but no muscle fatigue. */
+export function isMissingMuscles(session: Pick<Session, 'activityType' | 'muscles'>): boolean {
+  return isResistanceType(session.activityType) && Object.keys(session.muscles).length === 0;
+}
