@@ -1,0 +1,60 @@
+import type { SessionOverview } from '@/models/session';
+import type { SleepSchedule } from '@/models/settings';
+import type { LocalDate } from '@/models/time';
+import type { TodaySnapshot } from '@/models/today';
+import { addDays, HOUR_MS, parseTimeOfDay, toInstant, toLocalDate } from '@/utils/time';
+
+/** Training that starts less than this long before bedtime counts as late (estimate). */
+export const LATE_WINDOW_MS = 3 * HOUR_MS;
+
+/** `pastBedtime` and `beforeWake` are the two halves of the usual sleep window. */
+type DayPhase = 'daytime' | 'late' | 'pastBedtime' | 'beforeWake';
+
+/** The span from the latest usual wake time to the bedtime that follows it. */
+export interface WakingDay {
+  wakeAt: number;
+  bedAt: number;
+  nextWakeAt: number;
+  phase: DayPhase;
+}
+
+/** Resolves wall-clock times per date, so a daylight-saving change moves neither of them. */
+export function getWakingDay(now: number, schedule: SleepSchedule): WakingDay {
+  const wakeMinute = parseTimeOfDay(schedule.wakeTime);
+  const bedMinute = parseTimeOfDay(schedule.sleepTime);
+  const today = toLocalDate(now);
+  const wakeDate: LocalDate = toInstant(today, wakeMinute) <= now ? today : addDays(today, -1);
+  const nextDate = addDays(wakeDate, 1);
+  const bedAt = toInstant(bedMinute > wakeMinute ? wakeDate : nextDate, bedMinute);
+  const nextWakeAt = toInstant(nextDate, wakeMinute);
+  return {
+    wakeAt: toInstant(wakeDate, wakeMinute),
+    bedAt,
+    nextWakeAt,
+    phase: getDayPhase(now, bedAt, nextWakeAt),
+  };
+}
+
+function getDayPhase(now: number, bedAt: number, nextWakeAt: number): DayPhase {
+  if (now < bedAt) return bedAt - now < LATE_WINDOW_MS ? 'late' : 'daytime';
+  return now < (bedAt + nextWakeAt) / 2 ? 'pastBedtime' : 'beforeWake';
+}
+
+export function isNearBedtime({ phase }: WakingDay): boolean {
+  return phase === 'late' || phase === 'pastBedtime';
+}
+
+export function isAwakePhase({ phase }: WakingDay): boolean {
+  return phase === 'daytime' || phase === 'late';
+}
+
+/** Returns today's sessions and, while a waking day runs past midnight, those since it began. */
+export function listCurrentSessions(
+  { sessions, day }: TodaySnapshot,
+  wakingDay: WakingDay,
+): SessionOverview[] {
+  const earliestStart = isAwakePhase(wakingDay) ? wakingDay.wakeAt : Infinity;
+  return sessions.filter(
+    (session) => session.localDate === day.date || session.start >= earliestStart,
+  );
+}
