@@ -14,7 +14,7 @@ export const syncRecordSchema = z.object({
   completedAt: instantSchema.nullable().default(null),
   /** When each kind last returned data. An empty read leaves it, so a late grant reads everything. */
   lastDataReadAt: z.partialRecord(syncKindSchema, instantSchema).default({}),
-  /** The end of the newest record of any kind that a sync has returned. */
+  /** The end of the newest record of any kind that this sync returned. */
   newestRecordAt: instantSchema.nullable().default(null),
   failures: z
     .partialRecord(syncKindSchema, z.enum(['permission', 'quota', 'timeout', 'unknown']))

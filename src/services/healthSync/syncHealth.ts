@@ -1,4 +1,5 @@
 import { filterUsableSamples } from '@/domain/signals/sampleFilter';
+import { filterUsableWorkouts } from '@/domain/training/workoutFilter';
 import type { HealthAccess } from '@/models/health';
 import { SYNC_KINDS, type SyncKind, type SyncRecord } from '@/models/healthSync';
 import type { Settings } from '@/models/settings';
@@ -9,6 +10,7 @@ import { storedSyncRecord } from '@/services/storedValues';
 import { DAY_MS } from '@/utils/time';
 
 import { replaceCachedSamples } from './sampleCache';
+import { storeWorkouts } from './workoutCache';
 
 /** The longest trend range plus a baseline. */
 const HISTORY_MS = 208 * DAY_MS;
@@ -17,9 +19,14 @@ const REREAD_MS = 7 * DAY_MS;
 /** The first sync reads in windows, so that it can report progress. */
 const FIRST_SYNC_WINDOW_MS = 30 * DAY_MS;
 
-function listReadableKinds(access: HealthAccess, isAuthorized: boolean): SyncKind[] {
-  if (access.status === 'granted') return SYNC_KINDS.filter((kind) => access.kinds.includes(kind));
-  return access.status === 'unknown' && isAuthorized ? [...SYNC_KINDS] : [];
+/** iOS reports no access state, so there the answered prompt stands in for it. */
+function isReadable(access: HealthAccess, { healthAuthorized }: Settings): boolean {
+  return access.status === 'granted' || (access.status === 'unknown' && healthAuthorized);
+}
+
+function listReadableKinds(access: HealthAccess, settings: Settings): SyncKind[] {
+  if (!isReadable(access, settings)) return [];
+  return SYNC_KINDS.filter((kind) => access.status !== 'granted' || access.kinds.includes(kind));
 }
 
 /** Returns the intervals to read, newest first. */
@@ -59,11 +66,15 @@ async function syncKind(
 ): Promise<Interval[]> {
   const { healthSource, database } = context;
   if (kind === 'workout') {
-    return readWindows(
+    const returned = await readWindows(
       windows,
       ({ start, end }) => healthSource.readWorkouts(start, end),
       onProgress,
     );
+    const workouts = filterUsableWorkouts(returned, context.getNow());
+    if (workouts.length > 0)
+      await database.write((sql) => storeWorkouts(sql, context, workouts, settings.birthYear));
+    return workouts;
   }
   const returned = await readWindows(
     windows,
@@ -88,11 +99,12 @@ export async function syncHealth(
   const now = context.getNow();
   const previous = await storedSyncRecord.load(context.storage);
   const access = await context.healthSource.getAccess();
-  const kinds = listReadableKinds(access, settings.healthAuthorized);
+  const kinds = listReadableKinds(access, settings);
   const record: SyncRecord = {
-    ...previous,
     access,
+    completedAt: isReadable(access, settings) ? now : previous.completedAt,
     lastDataReadAt: { ...previous.lastDataReadAt },
+    newestRecordAt: null,
     failures: {},
   };
 
@@ -111,11 +123,12 @@ export async function syncHealth(
     } catch (error) {
       if (!(error instanceof HealthReadError)) throw error;
       record.failures[kind] = error.failure;
+      if (error.failure !== 'quota') continue;
       // Further reads would extend the rate limit.
-      if (error.failure === 'quota') break;
+      for (const skippedKind of kinds.slice(kindIndex + 1)) record.failures[skippedKind] = 'quota';
+      break;
     }
   }
-  if (kinds.length > 0) record.completedAt = now;
   await storedSyncRecord.save(context.storage, record);
   return record;
 }
