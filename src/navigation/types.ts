@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ArticleId } from '@/models/article';
 import type { Muscle } from '@/models/muscle';
 import type { SessionTemplate } from '@/models/session';
+import type { TrendMetric } from '@/models/trend';
 
 export type TabParamList = {
   Today: undefined;
@@ -24,10 +25,7 @@ export type RootStackParamList = {
   MuscleDetail: { muscle: Muscle };
   Guidance: undefined;
   Simulator: undefined;
-  TrendDetail: {
-    metric: 'readiness' | 'hrv' | 'sleep' | 'rhr' | 'load' | 'acwr';
-    dayCount?: number;
-  };
+  TrendDetail: { metric: TrendMetric; dayCount?: number };
   Learn: undefined;
   Article: { articleId: ArticleId };
   Settings: undefined;

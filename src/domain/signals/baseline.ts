@@ -1,5 +1,5 @@
-import type { SignalKind } from '@/models/health';
 import type { SignalReading } from '@/models/readiness';
+import type { TrendMetric } from '@/models/trend';
 import { calculateMean, calculateSampleSd } from '@/utils/math';
 
 export const BASELINE_DAYS = 28;
@@ -16,14 +16,14 @@ export interface Observation {
   isSick: boolean;
 }
 
-function getSdFloor(kind: SignalKind, mean: number): number {
+function getSdFloor(kind: TrendMetric, mean: number): number {
   if (kind === 'hrv') return HRV_SD_FLOOR_SHARE * mean;
   return kind === 'rhr' ? RHR_SD_FLOOR_BPM : 0;
 }
 
 /** Returns the reading at `dayIndex` of `observations`, which has one slot per consecutive date. */
 export function calculateReading(
-  kind: SignalKind,
+  kind: TrendMetric,
   observations: readonly (Observation | undefined)[],
   dayIndex: number,
 ): SignalReading {
