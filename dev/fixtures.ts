@@ -46,6 +46,13 @@ function getWatchData(now: number, dayCount = HISTORY_DAYS): HealthOptions {
   return { samples: generateSamples(days), workouts: generateRuns(days) };
 }
 
+function getSickWatchData(now: number): HealthOptions {
+  const days = listSampleDays(now, HISTORY_DAYS).map((day) =>
+    day.daysAgo === 0 ? { ...day, isBadWeek: true } : day,
+  );
+  return { samples: generateSamples(days), workouts: generateRuns(days) };
+}
+
 /** Fills the cache as a sync at `syncedAt` would have, before the store became what it is now. */
 async function seedHealthCache(
   context: ServiceContext,
@@ -116,9 +123,9 @@ export const FIXTURES: Record<FixtureName, Fixture> = {
     return { ...watchData, samples: watchData.samples?.filter((sample) => sample.kind !== 'hrv') };
   }),
   sick: {
-    ...established,
+    getHealthOptions: getSickWatchData,
     async seedData(context) {
-      await established.seedData(context);
+      await seedHistory(context, getSickWatchData(context.getNow()));
       await saveCheckIn(context, toLocalDate(context.getNow()), {
         ...NEUTRAL_CHECK_IN,
         feel: 1,

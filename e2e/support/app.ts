@@ -5,6 +5,13 @@ import type { FixtureName } from '@dev/fixtures';
 /** A Thursday morning. */
 const DEFAULT_NOW = '2027-01-14T08:00';
 
+/** A tall phone has a notch and a home indicator; a short one has only a status bar. */
+async function emulateSafeAreas(page: Page): Promise<void> {
+  const insets = page.viewportSize()!.height > 700 ? { top: 47, bottom: 34 } : { top: 20 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 /** Fails a test whose page throws or requests anything outside the preview's origin. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -15,6 +22,7 @@ export const test = baseTest.extend({
       if (url.protocol !== 'data:' && url.origin !== baseURL)
         problems.push(`External request: ${url}`);
     });
+    await emulateSafeAreas(page);
     await runTest(page);
     expect(problems).toEqual([]);
   },

@@ -4,6 +4,8 @@ import type { LocalDate } from './time';
 
 export type Band = 'low' | 'moderate' | 'high';
 
+export const BAND_LABELS: Record<Band, string> = { low: 'Low', moderate: 'Moderate', high: 'High' };
+
 export const COMPONENT_KEYS = ['hrv', 'rhr', 'sleep', 'load', 'modifiers'] as const;
 export type ComponentKey = (typeof COMPONENT_KEYS)[number];
 export type Components = Record<ComponentKey, number>;

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { playSelectionHaptic } from './haptics';
@@ -70,15 +69,11 @@ export function Chip({
 
 /** Wraps chips onto several lines. Each chip's touch target supplies the vertical gap. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row isWrapping gap="none" style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -16,9 +16,9 @@ export function Figure({ value, unit, variant = 'figure', color }: FigureProps):
   return (
     <Text variant={variant} color={color}>
       {value}
+      {unit && ' '}
       {unit && (
         <Text variant="detail" style={{ letterSpacing: 0 }}>
-          {' '}
           {unit}
         </Text>
       )}

@@ -5,9 +5,11 @@ import { colors, radii, sizes, spacing, textVariants } from '@/theme/tokens';
 
 const ERROR_DURATION_MS = 5000;
 
+const BORDER_COLORS = { success: colors.green, info: colors.outline, error: colors.red } as const;
+
 let visibleToast: unknown;
 
-export function showToast(message: string, kind: 'success' | 'error' = 'success'): void {
+export function showToast(message: string, kind: keyof typeof BORDER_COLORS = 'success'): void {
   if (visibleToast) Toast.hide(visibleToast);
   visibleToast = Toast.show(message, {
     // At the top, where it covers neither the tab bar nor a form's main action.
@@ -15,10 +17,7 @@ export function showToast(message: string, kind: 'success' | 'error' = 'success'
     duration: kind === 'error' ? ERROR_DURATION_MS : Toast.durations.LONG,
     opacity: 1,
     shadow: false,
-    containerStyle: [
-      styles.container,
-      { borderColor: kind === 'error' ? colors.red : colors.green },
-    ],
+    containerStyle: [styles.container, { borderColor: BORDER_COLORS[kind] }],
     textStyle: styles.text,
   });
   AccessibilityInfo.announceForAccessibility(message);

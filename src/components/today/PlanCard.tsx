@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { getRecoveryStatus } from '@/domain/muscles/fatigue';
+import { MUSCLE_LABELS, type MuscleState } from '@/models/muscle';
+import type { TodaySnapshot } from '@/models/today';
+import { sizes, spacing } from '@/theme/tokens';
+import { RECOVERY_TONES } from '@/theme/tones';
+
+import { DayChoiceSheet } from './DayChoiceSheet';
+import { WeekStrip } from './WeekStrip';
+
+function LimitingMuscle({ state: { muscle, recoveryPct } }: { state: MuscleState }): ReactElement {
+  const navigation = useNavigation();
+  if (recoveryPct === 100)
+    return (
+      <Text variant="label" color="green">
+        All muscles ready
+      </Text>
+    );
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('MuscleDetail', { muscle })}
+      style={styles.limitingMuscle}
+    >
+      <Text variant="detail">Limiting muscle</Text>
+      <Text variant="label" color={RECOVERY_TONES[getRecoveryStatus(recoveryPct)]}>
+        {MUSCLE_LABELS[muscle]} {recoveryPct}%
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PlanCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
+  const navigation = useNavigation();
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
+  const { plan, limitingMuscle } = snapshot;
+
+  return (
+    <Card style={styles.card}>
+      <Stack>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="caption" role="heading" isFlexible>
+            {plan.isDone ? 'Done today · next up' : 'Today’s plan'}
+          </Text>
+          {!plan.isDone && (
+            <Button
+              label="Change"
+              accessibilityLabel="Change today’s plan"
+              variant="link"
+              onPress={() => setIsChoosingDay(true)}
+            />
+          )}
+        </Row>
+        <Row justify="space-between" isWrapping>
+          <Text variant="screenTitle" style={styles.dayName}>
+            {plan.day?.name ?? 'No split yet'}
+          </Text>
+          {limitingMuscle && <LimitingMuscle state={limitingMuscle} />}
+        </Row>
+      </Stack>
+      <WeekStrip today={snapshot.day.date} sessions={snapshot.sessions} />
+      <Row isWrapping>
+        <Button
+          label="Guidance"
+          icon="compass-outline"
+          variant="secondary"
+          isFlexible
+          onPress={() => navigation.navigate('Guidance')}
+        />
+        <Button
+          label="Simulator"
+          icon="tune-variant"
+          variant="secondary"
+          isFlexible
+          onPress={() => navigation.navigate('Simulator')}
+        />
+      </Row>
+      {isChoosingDay && (
+        <DayChoiceSheet snapshot={snapshot} onClose={() => setIsChoosingDay(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  header: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
+  dayName: { flexShrink: 1 },
+  limitingMuscle: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

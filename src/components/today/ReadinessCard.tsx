@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+
+import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
+import { useHealthStatus } from '@/hooks/useHealthStatus';
+import {
+  COMPONENT_KEYS,
+  type ComponentKey,
+  type Modifier,
+  type Readiness,
+  type ReadinessDay,
+} from '@/models/readiness';
+import { capitalizeText, formatSigned } from '@/utils/format';
+
+import { ContributorRow } from './ContributorRow';
+import { ContributorSheet } from './ContributorSheet';
+import { describeContributor } from './contributorText';
+import { ReadinessSummary } from './ReadinessSummary';
+
+/** Keeps the bars of a quiet day short. */
+const MIN_SCALE_POINTS = 16;
+
+function ModifierList({ modifiers }: { modifiers: readonly Modifier[] }): ReactElement {
+  return (
+    <Row isWrapping accessible>
+      <Text variant="caption">Modifiers</Text>
+      {modifiers.map(({ key, points }) => (
+        <Badge
+          key={key}
+          label={`${capitalizeText(key)} ${formatSigned(points)}`}
+          tone={points > 0 ? 'green' : 'red'}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface ReadinessCardProps {
+  day: ReadinessDay;
+  readiness: Readiness;
+  now: number;
+  onCheckIn: () => void;
+}
+
+export function ReadinessCard({
+  day,
+  readiness,
+  now,
+  onCheckIn,
+}: ReadinessCardProps): ReactElement {
+  const healthStatus = useHealthStatus();
+  const [openKey, setOpenKey] = useState<ComponentKey | null>(null);
+  const { components, activeModifiers } = readiness;
+  const scalePoints = Math.max(MIN_SCALE_POINTS, ...Object.values(components).map(Math.abs));
+
+  return (
+    <Card gap="sm">
+      <Stack gap="md">
+        <ReadinessSummary day={day} readiness={readiness} now={now} />
+        <Divider />
+      </Stack>
+      <Stack>
+        {COMPONENT_KEYS.map((key) => (
+          <ContributorRow
+            key={key}
+            componentKey={key}
+            summary={describeContributor(key, day, healthStatus).summary}
+            points={components[key]}
+            scalePoints={scalePoints}
+            onPress={() => setOpenKey(key)}
+          />
+        ))}
+      </Stack>
+      {activeModifiers.length > 0 && <ModifierList modifiers={activeModifiers} />}
+      {openKey && (
+        <ContributorSheet
+          componentKey={openKey}
+          points={components[openKey]}
+          text={describeContributor(openKey, day, healthStatus)}
+          onClose={() => setOpenKey(null)}
+          onCheckIn={() => {
+            setOpenKey(null);
+            onCheckIn();
+          }}
+        />
+      )}
+    </Card>
+  );
+}
