@@ -108,7 +108,8 @@ export const FIXTURES: Record<FixtureName, Fixture> = {
   fresh: { getHealthOptions: getWatchData, seedData: () => Promise.resolve() },
   denied: {
     getHealthOptions: () => ({ access: { status: 'denied' } }),
-    seedData: (context) => seedOnboarding(context, { healthAuthorized: false }),
+    seedData: (context) =>
+      seedOnboarding(context, { healthAuthorized: false, isHealthAccessDeclined: true }),
   },
   empty: { getHealthOptions: () => ({}), seedData: seedOnboarding },
   delayed: {

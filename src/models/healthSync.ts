@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { healthAccessSchema, SIGNAL_KINDS } from './health';
-import { instantSchema } from './time';
+import { instantSchema, type LocalDate } from './time';
 
 /** Sleep comes first because its episodes decide which HRV samples count. */
 export const SYNC_KINDS = ['sleep', 'hrv', 'rhr', 'workout'] as const;
@@ -33,3 +33,11 @@ export type HealthStatus =
   /** Nothing recent arrived; on iOS this is also how a denial appears. */
   | 'noData'
   | 'failed';
+
+/** The newest stored value of one health kind. */
+export interface LatestReading {
+  /** In the kind's own unit; for a workout, its minutes. Null if there has never been one. */
+  latest: { date: LocalDate; value: number } | null;
+  /** Samples newer than `latest` exist, but none qualifies: time in bed, naps or daytime HRV. */
+  hasUnusedSamples: boolean;
+}

@@ -14,6 +14,8 @@ export const settingsSchema = z.object({
   includeBiometricsInExport: z.boolean().default(false),
   /** The user answered the health prompt and did not visibly deny it. */
   healthAuthorized: z.boolean().default(false),
+  /** The user denied the health prompt, which Android soon stops showing. */
+  isHealthAccessDeclined: z.boolean().default(false),
   isOnboarded: z.boolean().default(false),
   lastBackupAt: instantSchema.nullable().default(null),
   backupReminderDismissedAt: instantSchema.nullable().default(null),

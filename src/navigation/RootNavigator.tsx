@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useAutoRefresh } from '@/hooks/useAutoRefresh';
+import { usePrivacyLink } from '@/hooks/usePrivacyLink';
 import { ArticleScreen } from '@/screens/ArticleScreen';
 import { CustomExercisesScreen } from '@/screens/CustomExercisesScreen';
 import { ExerciseDetailScreen } from '@/screens/ExerciseDetailScreen';
@@ -33,6 +34,7 @@ const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false } as co
 export function RootNavigator(): ReactElement {
   const isOnboarded = useSettingsStore((settings) => settings.isOnboarded);
   useAutoRefresh();
+  usePrivacyLink();
 
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/common/StackHeader';
+import { PrivacyPoints } from '@/components/health/PrivacyPoints';
+import { PrivacyPolicy } from '@/components/health/PrivacyPolicy';
 import { Screen } from '@/components/ui';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen>
-      <StackHeader title="Privacy" />
+    <Screen header={<StackHeader title="Privacy" />}>
+      <PrivacyPoints />
+      <PrivacyPolicy />
     </Screen>
   );
 }

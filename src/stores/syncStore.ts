@@ -86,5 +86,6 @@ export async function requestHealthAccess(context: ServiceContext): Promise<bool
   const { status } = await context.healthSource.requestAccess();
   const isAuthorized = status === 'granted' || status === 'unknown';
   if (isAuthorized) await updateSettings(context, { healthAuthorized: true });
+  if (status === 'denied') await updateSettings(context, { isHealthAccessDeclined: true });
   return isAuthorized;
 }

@@ -1,0 +1,30 @@
+import { clickControl, openApp, test } from '../support/app';
+import { saveScreenshot } from '../support/screenshot';
+
+const FIXTURES = [
+  'established',
+  'no-hrv',
+  'denied',
+  'revoked',
+  'failing',
+  'empty',
+  'delayed',
+] as const;
+
+for (const fixture of FIXTURES) {
+  test(`health banner and data, ${fixture}`, async ({ page }) => {
+    await openApp(page, fixture);
+    await saveScreenshot(page, `health-banner-${fixture}`);
+    // The header's button comes before the banner's action of the same name.
+    await page.getByRole('button', { name: 'Settings', exact: true }).first().click();
+    await clickControl(page, /Health data/);
+    await saveScreenshot(page, `health-data-${fixture}`, 1100);
+  });
+}
+
+test('privacy', async ({ page }) => {
+  await openApp(page, 'empty');
+  await page.getByRole('button', { name: 'Settings', exact: true }).first().click();
+  await clickControl(page, /Privacy/);
+  await saveScreenshot(page, 'privacy', 1100);
+});

@@ -1,0 +1,31 @@
+import type { HealthKind } from '@/models/health';
+import type { HealthStatus, LatestReading, SyncRecord } from '@/models/healthSync';
+import type { LocalDate } from '@/models/time';
+import { countDaysBetween } from '@/utils/time';
+
+/** Why a kind has no current value. */
+export type ReadingGap = 'noAccess' | 'notGranted' | 'failed' | 'unusable' | 'missing' | 'stale';
+
+/** Watches write resting heart rate late in the day. Workouts have no schedule. */
+const MAX_AGE_DAYS: Partial<Record<HealthKind, number>> = { hrv: 0, sleep: 0, rhr: 1 };
+
+export function isHealthReadable(status: HealthStatus): boolean {
+  return status === 'connected' || status === 'noData' || status === 'failed';
+}
+
+export function getReadingGap(
+  kind: HealthKind,
+  { latest, hasUnusedSamples }: LatestReading,
+  sync: { status: HealthStatus; record: SyncRecord },
+  today: LocalDate,
+): ReadingGap | null {
+  const { access, failures } = sync.record;
+  if (!isHealthReadable(sync.status)) return 'noAccess';
+  if (access?.status === 'granted' && !access.kinds.includes(kind)) return 'notGranted';
+  // Heart rate and energy are read with their workout.
+  if (failures[kind === 'hr' || kind === 'energy' ? 'workout' : kind]) return 'failed';
+  if (latest && countDaysBetween(latest.date, today) <= (MAX_AGE_DAYS[kind] ?? Infinity))
+    return null;
+  if (hasUnusedSamples) return 'unusable';
+  return latest ? 'stale' : 'missing';
+}
