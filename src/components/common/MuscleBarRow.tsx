@@ -18,6 +18,8 @@ interface MuscleBarRowProps {
   /** Shown after the name. */
   badge?: ReactNode;
   onPress?: () => void;
+  /** Defaults to whether the row is pressable. */
+  hasChevron?: boolean;
 }
 
 export function MuscleBarRow({
@@ -28,6 +30,7 @@ export function MuscleBarRow({
   valueText,
   badge,
   onPress,
+  hasChevron = onPress !== undefined,
 }: MuscleBarRowProps): ReactElement {
   const isCompact = useIsCompact();
   const content = (
@@ -45,7 +48,7 @@ export function MuscleBarRow({
       <Text variant="label" align="right" style={styles.value}>
         {valueText}
       </Text>
-      {onPress && <Icon name="chevron-right" />}
+      {hasChevron && <Icon name="chevron-right" />}
     </>
   );
   if (!onPress)
@@ -66,7 +69,7 @@ export function describeReadyTime(readyAt: number | null, now: number): string {
 }
 
 interface MuscleRecoveryRowProps extends Partial<
-  Pick<MuscleBarRowProps, 'subtitle' | 'badge' | 'onPress'>
+  Pick<MuscleBarRowProps, 'subtitle' | 'badge' | 'onPress' | 'hasChevron'>
 > {
   state: MuscleState;
   now: number;
