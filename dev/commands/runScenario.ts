@@ -11,6 +11,7 @@ import { storedSettings } from '@/services/storedValues';
 import type { NodeContext } from '@dev/node/nodeContext';
 import { seedOnboarding } from '@dev/sampleData/seed';
 
+import { restoreBackupFile, writeBackupFile } from './backupFiles';
 import { resolveArgumentPath, runJsonCommand, withTemporaryContext } from './command';
 import { reportDays } from './dayReport';
 import { reportMuscles } from './muscleReport';
@@ -18,6 +19,7 @@ import { scenarioSchema, type Scenario } from './scenarioSchema';
 import { reportSessions } from './sessionReport';
 
 const USAGE = 'Usage: npm run run-scenario -- FILE [--write-backup FILE] [--restore FILE]';
+const OPTIONS = { 'write-backup': { type: 'string' }, restore: { type: 'string' } } as const;
 
 function readScenario(filePath: string): Scenario {
   const result = scenarioSchema.safeParse(
@@ -39,17 +41,24 @@ async function applyScenario(context: NodeContext, scenario: Scenario): Promise<
 }
 
 runJsonCommand(async () => {
-  const { positionals } = parseArgs({ allowPositionals: true });
+  const { positionals, values } = parseArgs({ allowPositionals: true, options: OPTIONS });
   if (positionals[0] === undefined) throw new UserError(USAGE);
   const scenario = readScenario(resolveArgumentPath(positionals[0]));
   if (scenario.timeZone) process.env.TZ = scenario.timeZone;
 
   return withTemporaryContext(scenario.now, async (context) => {
     await applyScenario(context, scenario);
+    if (values['write-backup'] !== undefined)
+      await writeBackupFile(context, resolveArgumentPath(values['write-backup']));
+    const restoreError =
+      values.restore === undefined
+        ? null
+        : await restoreBackupFile(context, resolveArgumentPath(values.restore));
     return {
       days: await reportDays(context),
       muscles: await reportMuscles(context),
       sessions: await reportSessions(context),
+      restoreError,
     };
   });
 });

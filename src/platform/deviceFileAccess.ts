@@ -13,8 +13,14 @@ const FILE_TYPES: Record<SharedFile['type'], { mimeType: string; UTI: string }> 
   json: { mimeType: 'application/json', UTI: 'public.json' },
 };
 
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 export const deviceFileAccess: FileAccess = {
   async pickFile() {
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
     // Providers report CSV and JSON under many MIME types, so the content decides.
     const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
     if (!asset) return null;
@@ -23,16 +29,16 @@ export const deviceFileAccess: FileAccess = {
   },
 
   async shareFile({ name, type, text }) {
+    // Before sharing, not after: on Android the receiving app may read the file after the sheet closes.
+    deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
-    file.create({ intermediates: true, overwrite: true });
+    file.create({ intermediates: true });
     file.write(text);
     await shareAsync(file.uri, FILE_TYPES[type]);
   },
 
   async deleteTemporaryFiles() {
-    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
   },
 };

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/common/StackHeader';
-import { ListCard, ListRow, Screen } from '@/components/ui';
-import type { ScreenProps } from '@/navigation/types';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { BackupSection } from '@/components/settings/BackupSection';
+import { DeleteAllButton } from '@/components/settings/DeleteAllButton';
+import { ExportSection } from '@/components/settings/ExportSection';
+import { RecoverySection } from '@/components/settings/RecoverySection';
+import { TrainingSection } from '@/components/settings/TrainingSection';
+import { Screen } from '@/components/ui';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Settings" />}>
-      <ListCard>
-        <ListRow title="Training split" onPress={() => navigation.navigate('SplitEditor')} />
-        <ListRow title="Custom exercises" onPress={() => navigation.navigate('CustomExercises')} />
-        <ListRow title="Health data" onPress={() => navigation.navigate('HealthData')} />
-        <ListRow title="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <ListRow title="Import workouts" onPress={() => navigation.navigate('Import')} />
-      </ListCard>
+      <TrainingSection />
+      <RecoverySection />
+      <BackupSection />
+      <ExportSection />
+      <AboutSection />
+      <DeleteAllButton />
     </Screen>
   );
 }

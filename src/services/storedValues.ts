@@ -4,6 +4,9 @@ import { syncRecordSchema, type SyncRecord } from '@/models/healthSync';
 import { settingsSchema, type Settings } from '@/models/settings';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
+const KEY_PREFIX = 'tonus.';
+export const SETTINGS_KEY = 'tonus.settings';
+
 /** A JSON object under one storage key. Its schema supplies the defaults of missing fields. */
 interface StoredValue<Value> {
   load(storage: KeyValueStorage): Promise<Value>;
@@ -18,10 +21,21 @@ function defineStoredValue<Value>(key: string, schema: z.ZodType<Value>): Stored
 }
 
 export const storedSettings: StoredValue<Settings> = defineStoredValue(
-  'tonus.settings',
+  SETTINGS_KEY,
   settingsSchema,
 );
 export const storedSyncRecord: StoredValue<SyncRecord> = defineStoredValue(
   'tonus.syncRecord',
   syncRecordSchema,
 );
+
+/** Removes every key of the app except `retainedKey`. */
+export async function removeStoredValues(
+  storage: KeyValueStorage,
+  retainedKey: string,
+): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(
+    keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== retainedKey),
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { ProgressDialog } from '@/components/data/ProgressDialog';
+import { Icon, ListRow, Toggle } from '@/components/ui';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useLongAction, type LongAction } from '@/hooks/useLongAction';
+import { createCsvExport } from '@/services/export/exportCsv';
+import { createJsonExport } from '@/services/export/exportJson';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { SettingsSection } from './SettingsSection';
+import { useSettingsUpdate } from './useSettingsUpdate';
+
+function useExport(createExport: typeof createCsvExport): LongAction {
+  const context = useAppContext();
+  return useLongAction(async (trackProgress) => {
+    const file = await trackProgress('Preparing your export', (onProgress) =>
+      createExport(context, onProgress),
+    );
+    await context.files.shareFile(file);
+  }, 'Your export couldn’t be created.');
+}
+
+export function ExportSection(): ReactElement {
+  const includesBiometrics = useSettingsStore((settings) => settings.includeBiometricsInExport);
+  const saveSettings = useSettingsUpdate();
+  const csvExport = useExport(createCsvExport);
+  const jsonExport = useExport(createJsonExport);
+  const shareIcon = <Icon name="export-variant" />;
+  return (
+    <>
+      <SettingsSection
+        title="Export"
+        footnote={`Exports ${includesBiometrics ? 'can include' : 'leave out'} HRV, sleep, heart rate, energy and readiness, and any load calculated from them.`}
+      >
+        <ListRow
+          icon="table"
+          title="Export CSV"
+          subtitle="One row per session, for spreadsheets"
+          trailing={shareIcon}
+          hasChevron={false}
+          onPress={csvExport.run}
+        />
+        <ListRow
+          icon="code-json"
+          title="Export JSON"
+          subtitle="Sessions, sets, check-ins and split"
+          trailing={shareIcon}
+          hasChevron={false}
+          onPress={jsonExport.run}
+        />
+        <ListRow
+          icon="pulse"
+          title="Include biometrics"
+          trailing={
+            <Toggle
+              accessibilityLabel="Include biometrics"
+              value={includesBiometrics}
+              onChange={(isOn) => saveSettings({ includeBiometricsInExport: isOn })}
+            />
+          }
+        />
+      </SettingsSection>
+      <ProgressDialog progress={csvExport.progress ?? jsonExport.progress} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { TABLES } from '@/database/snapshotRepository';
+import type { BackupPayload, EncodedTable } from '@/models/backup';
+import { ROW_SCHEMAS, TABLE_KEYS, type Snapshot, type TableKey } from '@/models/snapshot';
+import { sumValues } from '@/utils/math';
+import { createProgressCounter, type ProgressListener } from '@/utils/progress';
+
+import { createTableRefusal } from './refusals';
+
+/** Rows that are validated between two progress reports. */
+const CHUNK_SIZE = 5000;
+
+type Row = Record<string, unknown>;
+
+/** Names the columns once, which halves the size of a backup. */
+export function encodeTable(key: TableKey, rows: readonly object[]): EncodedTable {
+  const columns = Object.keys(TABLES[key].columns);
+  return { columns, rows: rows.map((row) => columns.map((column) => (row as Row)[column])) };
+}
+
+function decodeRow(key: TableKey, columns: readonly string[], values: unknown): Row {
+  if (!Array.isArray(values) || values.length !== columns.length)
+    throw createTableRefusal(key, 'row');
+  const row: Row = {};
+  columns.forEach((column, index) => {
+    row[column] = values[index];
+  });
+  const { error } = ROW_SCHEMAS[key].safeParse(row);
+  if (error) throw createTableRefusal(key, 'row', { cause: error });
+  // Not the schema's output, which trims text: a restore reproduces the stored values.
+  return row;
+}
+
+async function decodeTable(
+  key: TableKey,
+  { columns, rows }: EncodedTable,
+  addProgress: (rowCount: number) => Promise<void>,
+): Promise<Row[]> {
+  if ([...columns].sort().join() !== Object.keys(TABLES[key].columns).sort().join())
+    throw createTableRefusal(key, 'columns');
+
+  const decodedRows: Row[] = [];
+  const primaryKeys = new Set<string>();
+  for (let offset = 0; offset < rows.length; offset += CHUNK_SIZE) {
+    const chunk = rows.slice(offset, offset + CHUNK_SIZE);
+    for (const values of chunk) {
+      const row = decodeRow(key, columns, values);
+      decodedRows.push(row);
+      primaryKeys.add(TABLES[key].primaryKey.map((column) => row[column]).join('\n'));
+    }
+    await addProgress(chunk.length);
+  }
+  if (primaryKeys.size !== rows.length) throw createTableRefusal(key, 'duplicate');
+  return decodedRows;
+}
+
+/** Mirrors the schema's foreign keys. */
+function assertReferences(snapshot: Snapshot): void {
+  const splitDayIds = new Set(snapshot.splitDays.map((day) => day.id));
+  const sessionIds = new Set(snapshot.sessions.map((session) => session.id));
+  const references: [TableKey, (string | null)[], Set<string>][] = [
+    ['dayChoices', snapshot.dayChoices.map((row) => row.splitDayId), splitDayIds],
+    ['sessions', snapshot.sessions.map((row) => row.splitDayId), splitDayIds],
+    ['topSets', snapshot.topSets.map((row) => row.sessionId), sessionIds],
+    ['healthWorkouts', snapshot.healthWorkouts.map((row) => row.sessionId), sessionIds],
+  ];
+  for (const [key, referencedIds, existingIds] of references) {
+    if (referencedIds.some((id) => id !== null && !existingIds.has(id)))
+      throw createTableRefusal(key, 'reference');
+  }
+}
+
+/** Validates the counts, columns, rows, keys and references of every table. */
+export async function decodeTables(
+  { tables, rowCounts }: BackupPayload,
+  onProgress?: ProgressListener,
+): Promise<Snapshot> {
+  const addProgress = createProgressCounter(sumValues(Object.values(rowCounts)), onProgress);
+  const rowsByTable: Partial<Record<TableKey, Row[]>> = {};
+  for (const key of TABLE_KEYS) {
+    if (tables[key].rows.length !== rowCounts[key]) throw createTableRefusal(key, 'count');
+    rowsByTable[key] = await decodeTable(key, tables[key], addProgress);
+  }
+  const snapshot = rowsByTable as Snapshot;
+  assertReferences(snapshot);
+  return snapshot;
+}

@@ -1,0 +1,56 @@
+import { selectSnapshot } from '@/database/snapshotRepository';
+import {
+  BACKUP_FORMAT,
+  BACKUP_FORMAT_VERSION,
+  backupSettingsSchema,
+  MAX_BACKUP_BYTES,
+  MAX_BACKUP_MEGABYTES,
+  type BackupPayload,
+} from '@/models/backup';
+import { TABLE_KEYS } from '@/models/snapshot';
+import { UserError } from '@/models/userError';
+import type { SharedFile } from '@/platform/fileAccess';
+import type { ServiceContext } from '@/services/context';
+import { storedSettings } from '@/services/storedValues';
+import { mapToRecord } from '@/utils/collections';
+import type { ProgressListener } from '@/utils/progress';
+import { toLocalDate } from '@/utils/time';
+
+import { encodeTable } from './backupTables';
+import { serializeBackup } from './backupText';
+
+async function loadPayload(
+  context: ServiceContext,
+  onProgress?: ProgressListener,
+): Promise<BackupPayload> {
+  const settings = await storedSettings.load(context.storage);
+  const snapshot = await context.database.read((sql) =>
+    selectSnapshot(sql, TABLE_KEYS, onProgress),
+  );
+  return {
+    format: BACKUP_FORMAT,
+    formatVersion: BACKUP_FORMAT_VERSION,
+    appVersion: context.appVersion,
+    createdAt: context.getNow(),
+    rowCounts: mapToRecord(TABLE_KEYS, (key) => snapshot[key].length),
+    settings: backupSettingsSchema.parse(settings),
+    tables: mapToRecord(TABLE_KEYS, (key) => encodeTable(key, snapshot[key])),
+  };
+}
+
+/** Returns the backup file. Refuses to create one that a restore would refuse. */
+export async function createBackup(
+  context: ServiceContext,
+  onProgress?: ProgressListener,
+): Promise<SharedFile> {
+  const payload = await loadPayload(context, onProgress);
+  if (Object.values(payload.rowCounts).every((rowCount) => rowCount === 0))
+    throw new UserError('There’s nothing to back up yet. Log a session or check in first.');
+
+  const text = await serializeBackup(context, payload);
+  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES)
+    throw new UserError(
+      `Your data is over the ${MAX_BACKUP_MEGABYTES} MB limit for a backup. Export it as JSON instead.`,
+    );
+  return { name: `${BACKUP_FORMAT}-${toLocalDate(payload.createdAt)}.json`, type: 'json', text };
+}
