@@ -15,8 +15,7 @@ for (const fixture of FIXTURES) {
   test(`health banner and data, ${fixture}`, async ({ page }) => {
     await openApp(page, fixture);
     await saveScreenshot(page, `health-banner-${fixture}`);
-    // The header's button comes before the banner's action of the same name.
-    await page.getByRole('button', { name: 'Settings', exact: true }).first().click();
+    await clickControl(page, 'Settings');
     await clickControl(page, /Health data/);
     await saveScreenshot(page, `health-data-${fixture}`, 1100);
   });
@@ -24,7 +23,7 @@ for (const fixture of FIXTURES) {
 
 test('privacy', async ({ page }) => {
   await openApp(page, 'empty');
-  await page.getByRole('button', { name: 'Settings', exact: true }).first().click();
+  await clickControl(page, 'Settings');
   await clickControl(page, /Privacy/);
   await saveScreenshot(page, 'privacy', 1100);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 
@@ -20,11 +20,14 @@ function getBannerAction({
   accessAction,
   isSyncing,
   startSync,
-}: HealthConnection): { label: string; onPress: () => void } | undefined {
+  storeName,
+}: HealthConnection): ComponentProps<typeof Banner>['action'] {
   if (status === 'failed' && accessAction?.kind !== 'request')
     return { label: isSyncing ? 'Syncing…' : 'Retry', onPress: startSync };
   if (!accessAction) return undefined;
-  return { label: ACCESS_LABELS[accessAction.kind], onPress: accessAction.run };
+  const label = ACCESS_LABELS[accessAction.kind];
+  // Today's header has a Settings button too.
+  return { label, accessibilityLabel: `${label}, ${storeName}`, onPress: accessAction.run };
 }
 
 /** Shows the first sync's progress or what keeps health data from arriving; otherwise nothing. */

@@ -16,7 +16,7 @@ interface BannerProps {
   title: string;
   message: string;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
   onDismiss?: () => void;
 }
 
@@ -30,7 +30,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const isActionBelow = useIsCompact() || onDismiss !== undefined;
   const actionButton = action && (
-    <Touchable onPress={() => action.onPress()} style={styles.action}>
+    <Touchable
+      aria-label={action.accessibilityLabel}
+      onPress={() => action.onPress()}
+      style={styles.action}
+    >
       <Text variant="label" color={tone}>
         {action.label}
       </Text>
