@@ -67,6 +67,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
   },
+  // The rule knows only DOM elements; tsc checks the props of three's elements.
+  { files: ['src/components/muscles/body/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(
     'models',
     [...UI_LAYERS, 'stores', 'services', 'database', 'domain', 'platform'],
