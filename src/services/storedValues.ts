@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { syncRecordSchema, type SyncRecord } from '@/models/healthSync';
+import { sessionDraftsSchema, type SessionDrafts } from '@/models/sessionDraft';
 import { settingsSchema, type Settings } from '@/models/settings';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
@@ -39,3 +40,7 @@ export async function removeStoredValues(
     keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== retainedKey),
   );
 }
+export const storedSessionDrafts: StoredValue<SessionDrafts> = defineStoredValue(
+  'tonus.sessionDraft',
+  sessionDraftsSchema,
+);

@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useAppContext } from '@/hooks/useAppContext';
 import type { DateTimePickerProps } from '@/platform/dependencies';
 
 /** Android has no combined dialog, so `datetime` asks for the date and then the time. */
@@ -11,9 +12,12 @@ export function DialogDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): null {
+  const { getRegionalFormat } = useAppContext();
+
   function openTimeDialog(date: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',
+      is24Hour: getRegionalFormat().uses24HourClock,
       value: date,
       onValueChange: (_event, selectedDate) => onConfirm(selectedDate.getTime()),
       onDismiss: onCancel,
