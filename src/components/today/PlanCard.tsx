@@ -3,14 +3,33 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { decideToday, type Decision } from '@/domain/coaching/decision';
 import { getRecoveryStatus } from '@/domain/muscles/fatigue';
 import { MUSCLE_LABELS, type MuscleState } from '@/models/muscle';
 import type { TodaySnapshot } from '@/models/today';
+import { useSettingsStore } from '@/stores/settingsStore';
 import { sizes, spacing } from '@/theme/tokens';
 import { RECOVERY_TONES } from '@/theme/tones';
 
 import { DayChoiceSheet } from './DayChoiceSheet';
 import { WeekStrip } from './WeekStrip';
+
+/** Says how the briefing's decision changes the planned day, if it does. */
+function describePlanChange(decision: Decision): string | null {
+  switch (decision.kind) {
+    case 'sick':
+    case 'protectSleep':
+    case 'rest':
+    case 'restMuscle':
+      return 'Better left for another day';
+    case 'swap':
+      return `${decision.day.name} suits today better`;
+    case 'lighter':
+      return `Go lighter, up to RPE ${decision.maxRpe}`;
+    default:
+      return null;
+  }
+}
 
 function LimitingMuscle({ state: { muscle, recoveryPct } }: { state: MuscleState }): ReactElement {
   const navigation = useNavigation();
@@ -37,15 +56,18 @@ export function PlanCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElemen
   const navigation = useNavigation();
   const [isChoosingDay, setIsChoosingDay] = useState(false);
   const { plan, limitingMuscle } = snapshot;
+  const decision = decideToday(snapshot, useSettingsStore());
+  const planChange = describePlanChange(decision);
+  const isDone = plan.isDone || decision.kind === 'done';
 
   return (
     <Card style={styles.card}>
       <Stack>
         <Row justify="space-between" style={styles.header}>
           <Text variant="caption" role="heading" isFlexible>
-            {plan.isDone ? 'Done today · next up' : 'Today’s plan'}
+            {isDone ? 'Done today · next up' : 'Today’s plan'}
           </Text>
-          {!plan.isDone && (
+          {!isDone && (
             <Button
               label="Change"
               accessibilityLabel="Change today’s plan"
@@ -60,6 +82,11 @@ export function PlanCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElemen
           </Text>
           {limitingMuscle && <LimitingMuscle state={limitingMuscle} />}
         </Row>
+        {planChange && (
+          <Text variant="detailStrong" color="amber">
+            {planChange}
+          </Text>
+        )}
       </Stack>
       <WeekStrip today={snapshot.day.date} sessions={snapshot.sessions} />
       <Row isWrapping>

@@ -13,8 +13,8 @@ import { capitalizeText, formatSigned } from '@/utils/format';
 
 import { ContributorRow } from './ContributorRow';
 import { ContributorSheet } from './ContributorSheet';
-import { describeContributor } from './contributorText';
 import { ReadinessSummary } from './ReadinessSummary';
+import { describeContributor } from './contributorText';
 
 /** Keeps the bars of a quiet day short. */
 const MIN_SCALE_POINTS = 16;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge, Ring, Row, SegmentedRing, Stack, Text, useIsCompact } from '@/components/ui';
+import { REST_BELOW_SCORE } from '@/domain/coaching/decision';
 import { getCalibrationDayCount } from '@/domain/readiness/calibration';
 import { BAND_THRESHOLDS, MAX_SCORE, NORMAL_SCORE } from '@/domain/readiness/score';
 import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
@@ -17,7 +18,7 @@ const HEADLINES = [
   { minScore: BAND_THRESHOLDS.high, text: 'Well above your normal' },
   { minScore: 60, text: 'Above your normal' },
   { minScore: BAND_THRESHOLDS.moderate, text: 'Around your normal' },
-  { minScore: 25, text: 'Below your normal' },
+  { minScore: REST_BELOW_SCORE, text: 'Below your normal' },
   { minScore: 0, text: 'Well below your normal' },
 ];
 

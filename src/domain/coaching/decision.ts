@@ -11,7 +11,7 @@ import { getWakingDay, isNearBedtime, listCurrentSessions, type WakingDay } from
 
 // The thresholds and effort limits are the app's own estimates.
 /** One low day is common and only lightens the session; a score below this calls for rest. */
-const REST_BELOW_SCORE = 25;
+export const REST_BELOW_SCORE = 25;
 const SWAP_BELOW_RECOVERY_PCT = 60;
 const MAX_RPE = { lighter: 6, asPlanned: 8, push: 9 } as const;
 
