@@ -26,7 +26,8 @@ export const useSyncStore = create<SyncState>(() => ({
 let latestSync: Promise<void> = Promise.resolve();
 /** The sync that is requested but has not started. */
 let queuedSync: Promise<void> | null = null;
-let isSuspended = false;
+/** The number of unsettled `runWithoutHealthSync` calls. */
+let suspensionCount = 0;
 
 async function runSync(context: ServiceContext): Promise<void> {
   useSyncStore.setState({ progress: 0 });
@@ -56,7 +57,7 @@ async function runSync(context: ServiceContext): Promise<void> {
 export function startHealthSync(context: ServiceContext): Promise<void> {
   queuedSync ??= latestSync.then(() => {
     queuedSync = null;
-    return isSuspended ? undefined : runSync(context);
+    return suspensionCount > 0 ? undefined : runSync(context);
   });
   latestSync = queuedSync;
   return latestSync;
@@ -72,12 +73,12 @@ export function waitForHealthSync(): Promise<void> {
  * delete or replace all data, which a sync would otherwise write over.
  */
 export async function runWithoutHealthSync<Result>(task: () => Promise<Result>): Promise<Result> {
-  isSuspended = true;
+  suspensionCount += 1;
   try {
     await waitForHealthSync();
     return await task();
   } finally {
-    isSuspended = false;
+    suspensionCount -= 1;
   }
 }
 
