@@ -19,6 +19,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Jest has no GL context; the browser flows draw the body.
+jest.mock('@/components/muscles/body/BodyCanvas', () => ({ BodyCanvas: jest.fn(() => null) }));
+
 // FlashList renders only what fits its measured size, and Jest measures nothing.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { SegmentedControl, Stack, Text } from '@/components/ui';
+import { formatRelativeDateTime } from '@/utils/format';
+import { HOUR_MS } from '@/utils/time';
+
+const PREVIEW_OPTIONS = [0, 12, 24, 48, 72].map((hours) => ({
+  value: hours,
+  label: hours === 0 ? 'Now' : `+${hours} h`,
+}));
+
+interface PreviewControlProps {
+  now: number;
+  previewHours: number;
+  onChange: (previewHours: number) => void;
+}
+
+export function PreviewControl({ now, previewHours, onChange }: PreviewControlProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      <SegmentedControl
+        accessibilityLabel="Preview recovery"
+        options={PREVIEW_OPTIONS}
+        value={previewHours}
+        onChange={onChange}
+      />
+      {previewHours > 0 && (
+        <Text variant="detail" align="center">
+          If you rest until {formatRelativeDateTime(now + previewHours * HOUR_MS, now)}
+        </Text>
+      )}
+    </Stack>
+  );
+}

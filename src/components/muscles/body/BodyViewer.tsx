@@ -1,0 +1,97 @@
+import { Spinner } from '@gluestack-ui/themed';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { playSelectionHaptic, Text } from '@/components/ui';
+import type { Muscle } from '@/models/muscle';
+import { colors, FIXED_LAYOUT_FONT_SCALE, spacing } from '@/theme/tokens';
+
+import { BodyBackdrop } from './BodyBackdrop';
+import type { BodyModelProps } from './BodyModel';
+import { BodySideButton } from './BodySideButton';
+import { LazyBodyCanvas } from './LazyBodyCanvas';
+import type { PickMuscle } from './bodyTypes';
+import { useBodyGesture } from './useBodyGesture';
+import { useBodySize } from './useBodySize';
+
+interface BodyViewerProps extends BodyModelProps {
+  accessibilityLabel: string;
+  callout: ReactNode;
+  legend: ReactNode;
+  /** Receives null for a tap that hits no muscle. */
+  onSelect: (muscle: Muscle | null) => void;
+  /** Called if the model or GL fails. It must have a stable identity. */
+  onError: (error: unknown) => void;
+}
+
+export function BodyViewer({
+  accessibilityLabel,
+  callout,
+  legend,
+  onSelect,
+  onError,
+  ...modelProps
+}: BodyViewerProps): ReactElement {
+  const size = useBodySize();
+  const pickRef = useRef<PickMuscle>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  const gesture = useBodyGesture(modelProps.rotation, (point) => {
+    const muscle = pickRef.current?.(point) ?? null;
+    if (muscle) playSelectionHaptic();
+    onSelect(muscle);
+  });
+
+  return (
+    <View style={[styles.frame, size]}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={accessibilityLabel}
+          collapsable={false}
+          style={size}
+        >
+          <View style={[size, styles.nonInteractive]}>
+            <BodyBackdrop {...size} />
+            <ErrorBoundary onError={onError}>
+              <LazyBodyCanvas
+                {...modelProps}
+                size={size}
+                pickRef={pickRef}
+                onReady={() => setIsReady(true)}
+                onLoadError={onError}
+              />
+            </ErrorBoundary>
+          </View>
+        </View>
+      </GestureDetector>
+      {!isReady && (
+        <Spinner color={colors.accent} aria-label="Drawing the body" style={styles.spinner} />
+      )}
+      <View aria-hidden style={[styles.hint, styles.nonInteractive]}>
+        <Text variant="detail" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+          Drag to turn{'\n'}Tap a muscle
+        </Text>
+      </View>
+      <View style={styles.callout}>{callout}</View>
+      <View style={[styles.legend, styles.nonInteractive]}>{legend}</View>
+      <View style={styles.sideButton}>
+        <BodySideButton rotation={modelProps.rotation} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  // The native canvas would otherwise claim every touch with its own PanResponder.
+  nonInteractive: { pointerEvents: 'none' },
+  spinner: { position: 'absolute' },
+  hint: { position: 'absolute', top: spacing.sm, left: 0 },
+  callout: { position: 'absolute', top: 0, right: 0, maxWidth: '42%' },
+  legend: { position: 'absolute', bottom: spacing.xs, left: 0 },
+  sideButton: { position: 'absolute', bottom: spacing.xs, right: 0 },
+});

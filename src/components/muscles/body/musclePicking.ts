@@ -1,0 +1,54 @@
+import { Group, Mesh, Raycaster, Vector2 } from 'three';
+
+import { MUSCLES, type Muscle } from '@/models/muscle';
+
+import { createBodyCamera } from './bodyCamera';
+import { BODY_PARTS, type BodyGeometries } from './bodyGeometries';
+import type { ViewPoint, ViewSize } from './bodyTypes';
+
+/** In points: the first ring clears a groove, and the second forgives an imprecise finger. */
+const RING_RADII = [3, 9];
+/** An odd count keeps most rays off the midline, which is one long groove. */
+const RAYS_PER_RING = 5;
+
+/** The touch itself, then each ring around it. */
+const RAY_OFFSETS: readonly ViewPoint[] = [
+  { x: 0, y: 0 },
+  ...RING_RADII.flatMap((radius) =>
+    Array.from({ length: RAYS_PER_RING }, (_, index) => {
+      const angle = (2 * Math.PI * index) / RAYS_PER_RING;
+      return { x: radius * Math.cos(angle), y: radius * Math.sin(angle) };
+    }),
+  ),
+];
+
+/** Returns the visible muscle at or near `point`, for the body at `yaw` in a canvas of `size`. */
+export function pickMuscle(
+  geometries: BodyGeometries,
+  yaw: number,
+  size: ViewSize,
+  point: ViewPoint,
+): Muscle | null {
+  const model = new Group();
+  for (const part of BODY_PARTS) {
+    const mesh = new Mesh(geometries[part]);
+    mesh.name = part;
+    model.add(mesh);
+  }
+  model.rotation.y = yaw;
+  model.updateMatrixWorld();
+
+  const camera = createBodyCamera(size.width / size.height);
+  const raycaster = new Raycaster();
+  for (const offset of RAY_OFFSETS) {
+    const deviceCoordinates = new Vector2(
+      (2 * (point.x + offset.x)) / size.width - 1,
+      1 - (2 * (point.y + offset.y)) / size.height,
+    );
+    raycaster.setFromCamera(deviceCoordinates, camera);
+    const [nearestHit] = raycaster.intersectObject(model);
+    const muscle = MUSCLES.find((name) => name === nearestHit?.object.name);
+    if (muscle) return muscle;
+  }
+  return null;
+}
