@@ -56,6 +56,7 @@ CREATE TABLE sessions (
 ) STRICT;
 CREATE INDEX sessions_by_start ON sessions (start, id);
 CREATE INDEX sessions_by_date ON sessions (localDate, load);
+CREATE INDEX sessions_by_update ON sessions (updatedAt);
 CREATE INDEX sessions_by_split_day ON sessions (splitDayId, splitAssignedAt);
 ${MUSCLE_INDEXES}
 
