@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DataView } from '@/components/common/DataView';
 import { StackHeader } from '@/components/common/StackHeader';
-import { ConnectionActions } from '@/components/health/ConnectionActions';
+import { ConnectionButton } from '@/components/health/ConnectionButton';
 import { ConnectionCard } from '@/components/health/ConnectionCard';
 import { ReadingList } from '@/components/health/ReadingList';
 import { useHealthConnection } from '@/components/health/useHealthConnection';
@@ -28,7 +28,7 @@ export function HealthDataScreen({ navigation }: ScreenProps<'HealthData'>): Rea
   return (
     <Screen
       header={<StackHeader title="Health data" />}
-      footer={<ConnectionActions connection={connection} />}
+      footer={<ConnectionButton connection={connection} />}
     >
       <ConnectionCard connection={connection} now={now} />
       <DataView state={state} skeletonHeights={SKELETON_HEIGHTS}>
@@ -48,7 +48,7 @@ export function HealthDataScreen({ navigation }: ScreenProps<'HealthData'>): Rea
         <ListRow
           icon="watch"
           title="What a watch adds"
-          subtitle="Which readings it supplies, and how to get them"
+          subtitle="And how to get each reading"
           onPress={() => navigation.navigate('Article', { articleId: 'watch' })}
         />
       </ListCard>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
+import { Button, Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
+import { isHealthReadable } from '@/domain/signals/readingGap';
 import { formatRelativeDateTime } from '@/utils/format';
 
 import { FirstSyncCard } from './FirstSyncCard';
@@ -12,7 +13,7 @@ interface ConnectionCardProps {
 }
 
 export function ConnectionCard({ connection, now }: ConnectionCardProps): ReactElement {
-  const { notice, record, storeName, firstSyncProgress } = connection;
+  const { accessAction, status, notice, record, storeName, firstSyncProgress } = connection;
   if (firstSyncProgress !== null)
     return <FirstSyncCard storeName={storeName} progress={firstSyncProgress} />;
   return (
@@ -30,6 +31,9 @@ export function ConnectionCard({ connection, now }: ConnectionCardProps): ReactE
       </Row>
       <Divider />
       <Text>{notice?.message ?? 'Tonus syncs each time you open it.'}</Text>
+      {accessAction && isHealthReadable(status) && (
+        <Button label="Manage access" variant="secondary" onPress={accessAction.run} />
+      )}
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function FirstSyncCard({ storeName, progress }: FirstSyncCardProps): Reac
         <Icon name="sync" size="lg" color="accent" />
         <Stack isFlexible>
           <Text variant="label">Reading your history</Text>
-          <Text variant="detail">Up to six months from {storeName}. You can carry on.</Text>
+          <Text variant="detail">From {storeName}, newest first</Text>
         </Stack>
         <Text variant="label" color="accent" isTabular>
           {formatNumber(progress * 100)}%

@@ -13,12 +13,12 @@ export function PrivacyPoints(): ReactElement {
       <ListRow
         icon="account-off-outline"
         title="No account, no tracking"
-        subtitle="No ads, no analytics and no internet connection."
+        subtitle="No ads, no analytics, never online."
       />
       <ListRow
         icon="heart-pulse"
         title="Health data is read-only"
-        subtitle="You choose what Tonus reads. It changes nothing."
+        subtitle="Tonus reads only what you allow."
       />
       <ListRow
         icon="export-variant"

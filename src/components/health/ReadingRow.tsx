@@ -10,11 +10,11 @@ import { capitalizeText, formatDuration, formatNumber, formatRelativeDate } from
 
 /** A kind without a unit is a duration. */
 const KIND_STYLES: Record<HealthKind, { icon: IconName; unit?: string }> = {
-  hrv: { icon: 'pulse', unit: 'ms' },
+  hrv: { icon: 'heart-pulse', unit: 'ms' },
   sleep: { icon: 'weather-night' },
   rhr: { icon: 'heart-outline', unit: 'bpm' },
   workout: { icon: 'run' },
-  hr: { icon: 'heart-pulse', unit: 'bpm' },
+  hr: { icon: 'pulse', unit: 'bpm' },
   energy: { icon: 'fire', unit: 'kcal' },
 };
 

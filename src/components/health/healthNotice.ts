@@ -24,7 +24,7 @@ const APPLE_HEALTH_STEPS = 'In the Health app, tap your picture, then Apps, Tonu
 
 function describeFailures({ record: { failures }, storeName }: HealthState): string {
   if (Object.values(failures).includes('quota'))
-    return `${storeName} is limiting how much Tonus can read. Try again in 15 minutes.`;
+    return `${storeName} is limiting how much Tonus can read. Try again later.`;
   const labels = SYNC_KINDS.filter((kind) => failures[kind]).map((kind) =>
     kind === 'hrv' ? HEALTH_KIND_LABELS.hrv : HEALTH_KIND_LABELS[kind].toLowerCase(),
   );
@@ -41,7 +41,7 @@ function describeNoData({ record: { access }, storeName }: HealthState): string 
   // iOS does not reveal a denial, so the text has to cover both causes.
   return access?.status === 'unknown'
     ? `Access is off, or nothing was recorded this week. ${APPLE_HEALTH_STEPS}`
-    : `${storeName} has sent nothing this week. Check that your watch’s app shares with it. ${MANUAL_SCORE}`;
+    : `${storeName} has sent nothing this week. Check that your watch’s app shares with it.`;
 }
 
 /** Returns what keeps health data from arriving, or null if nothing does. */

@@ -24,8 +24,10 @@ export function describeReadingGap(kind: HealthKind, gap: ReadingGap, storeName:
         ? `Only time in bed or a nap was recorded. ${SUPPLY_HINTS.sleep}`
         : 'Only daytime readings arrived, and those don’t show recovery. Wear your watch to bed.';
     case 'stale':
-      return `Nothing newer in ${storeName}. Open your watch’s app to send it.`;
+      return `Nothing newer yet. Open your watch’s app so it updates ${storeName}.`;
     case 'missing':
-      return `None in ${storeName}. ${SUPPLY_HINTS[kind]}`;
+      return `Nothing received. ${SUPPLY_HINTS[kind]}`;
+    case 'missingOrDenied':
+      return `Nothing received, so check it’s on for Tonus in ${storeName}. ${SUPPLY_HINTS[kind]}`;
   }
 }

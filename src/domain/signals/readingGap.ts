@@ -4,7 +4,15 @@ import type { LocalDate } from '@/models/time';
 import { countDaysBetween } from '@/utils/time';
 
 /** Why a kind has no current value. */
-export type ReadingGap = 'noAccess' | 'notGranted' | 'failed' | 'unusable' | 'missing' | 'stale';
+export type ReadingGap =
+  | 'noAccess'
+  | 'notGranted'
+  | 'failed'
+  | 'unusable'
+  | 'stale'
+  | 'missing'
+  /** iOS does not reveal which. */
+  | 'missingOrDenied';
 
 /** Watches write resting heart rate late in the day. Workouts have no schedule. */
 const MAX_AGE_DAYS: Partial<Record<HealthKind, number>> = { hrv: 0, sleep: 0, rhr: 1 };
@@ -27,5 +35,6 @@ export function getReadingGap(
   if (latest && countDaysBetween(latest.date, today) <= (MAX_AGE_DAYS[kind] ?? Infinity))
     return null;
   if (hasUnusedSamples) return 'unusable';
-  return latest ? 'stale' : 'missing';
+  if (latest) return 'stale';
+  return access?.status === 'unknown' ? 'missingOrDenied' : 'missing';
 }
