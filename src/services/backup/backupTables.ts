@@ -75,7 +75,7 @@ export async function decodeTables(
   onProgress?: ProgressListener,
 ): Promise<Snapshot> {
   const addProgress = createProgressCounter(sumValues(Object.values(rowCounts)), onProgress);
-  const rowsByTable: Partial<Record<TableKey, Row[]>> = {};
+  const rowsByTable: Partial<Record<TableKey, object[]>> = {};
   for (const key of TABLE_KEYS) {
     if (tables[key].rows.length !== rowCounts[key]) throw createTableRefusal(key, 'count');
     rowsByTable[key] = await decodeTable(key, tables[key], addProgress);
