@@ -1,12 +1,41 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
+import { DataView } from '@/components/common/DataView';
 import { StackHeader } from '@/components/common/StackHeader';
-import { Screen } from '@/components/ui';
+import { ExerciseDetailContent } from '@/components/records/ExerciseDetailContent';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { useScreenData } from '@/hooks/useScreenData';
+import type { ScreenProps } from '@/navigation/types';
+import type { ServiceContext } from '@/services/context';
+import { loadExerciseDetail } from '@/services/records';
 
-export function ExerciseDetailScreen(): ReactElement {
+const SKELETON_HEIGHTS = [55, 400, 280];
+
+export function ExerciseDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ExerciseDetail'>): ReactElement {
+  const { exerciseId } = route.params;
+  const state = useScreenData(
+    useCallback((context: ServiceContext) => loadExerciseDetail(context, exerciseId), [exerciseId]),
+  );
   return (
-    <Screen>
-      <StackHeader title="ExerciseDetail" />
+    <Screen header={<StackHeader title="Records" />}>
+      <DataView state={state} skeletonHeights={SKELETON_HEIGHTS}>
+        {(detail) =>
+          detail ? (
+            <ExerciseDetailContent detail={detail} />
+          ) : (
+            <EmptyState
+              illustration="call-merge"
+              title="Exercise not found"
+              message="It was removed, or merged into another exercise that now holds its sets."
+            >
+              <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+            </EmptyState>
+          )
+        }
+      </DataView>
     </Screen>
   );
 }

@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { TabHeader } from '@/components/common/TabHeader';
+import { HistoryList } from '@/components/history/HistoryList';
+import { HistorySearchBar } from '@/components/history/HistorySearchBar';
 import { Screen } from '@/components/ui';
+import { useHistoryBrowser } from '@/hooks/useHistoryBrowser';
 
 export function HistoryScreen(): ReactElement {
+  const browser = useHistoryBrowser();
   return (
-    <Screen>
-      <TabHeader title="History" />
+    <Screen
+      isScrollable={false}
+      isAboveTabBar
+      header={browser.selection.query !== null && <HistorySearchBar {...browser} />}
+    >
+      <HistoryList browser={browser} />
     </Screen>
   );
 }
