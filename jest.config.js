@@ -27,6 +27,8 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/__tests__/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.ts'],
+    // The preset transforms only .js and .ts files, and d3 ships .mjs.
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper,
     transformIgnorePatterns,
