@@ -7,9 +7,10 @@ import { HealthBanner } from '@/components/health/HealthBanner';
 import { TodayCards } from '@/components/today/TodayCards';
 import { Screen, Skeleton } from '@/components/ui';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
 import { useScreenData } from '@/hooks/useScreenData';
 import { loadToday } from '@/services/today';
-import { startHealthSync, useSyncStore } from '@/stores/syncStore';
+import { startHealthSync } from '@/stores/syncStore';
 import { colors } from '@/theme/tokens';
 import { formatDate } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
@@ -19,9 +20,7 @@ const SKELETON_HEIGHTS = [420, 210];
 export function TodayScreen(): ReactElement {
   const context = useAppContext();
   const today = useScreenData(loadToday);
-  const isFirstSyncRunning = useSyncStore(
-    ({ progress, record }) => progress !== null && record.completedAt === null,
-  );
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshHealthData(): Promise<void> {

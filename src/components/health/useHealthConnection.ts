@@ -1,7 +1,7 @@
-import { isHealthReadable } from '@/domain/signals/readingGap';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
+import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
 import type { HealthStatus, SyncRecord } from '@/models/healthSync';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { requestHealthAccess, startHealthSync, useSyncStore } from '@/stores/syncStore';
@@ -41,6 +41,7 @@ export function useHealthConnection(): HealthConnection {
   const context = useAppContext();
   const status = useHealthStatus();
   const { record, progress, errorMessage } = useSyncStore();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const isDeclined = useSettingsStore((settings) => settings.isHealthAccessDeclined);
   const storeName = context.healthSource.displayName;
   const kind = getAccessActionKind(status, record, isDeclined);
@@ -52,15 +53,13 @@ export function useHealthConnection(): HealthConnection {
     void startHealthSync(context);
   }, `${storeName} couldn’t be opened.`);
 
-  // In manual mode a sync only checks access, so it never gets past 0.
-  const isReading = progress !== null && (progress > 0 || isHealthReadable(status));
   return {
     status,
     record,
     storeName,
     notice: getHealthNotice({ status, record, errorMessage, storeName }),
     isSyncing: progress !== null,
-    firstSyncProgress: isReading && record.completedAt === null ? progress : null,
+    firstSyncProgress: isFirstSyncRunning ? progress : null,
     accessAction: kind && { kind, run: () => void changeAccess.run() },
     startSync: () => void startHealthSync(context),
   };
