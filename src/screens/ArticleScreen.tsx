@@ -1,12 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/common/StackHeader';
-import { Screen } from '@/components/ui';
+import { ArticleBody } from '@/components/learn/ArticleBody';
+import { ArticleRow } from '@/components/learn/ArticleRow';
+import { MedicalNotice } from '@/components/learn/MedicalNotice';
+import { CardHeader, ListCard, Screen } from '@/components/ui';
+import { getNextArticleId } from '@/data/articles/articles';
+import type { ScreenProps } from '@/navigation/types';
 
-export function ArticleScreen(): ReactElement {
+export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
+  const { articleId } = route.params;
+  const nextArticleId = getNextArticleId(articleId);
   return (
-    <Screen>
-      <StackHeader title="Article" />
+    // "Read next" reuses this route, and the key returns the scroll position to the top.
+    <Screen key={articleId} header={<StackHeader title="Learn" />}>
+      <ArticleBody articleId={articleId} />
+      {nextArticleId && (
+        <>
+          <CardHeader caption="Read next" />
+          <ListCard>
+            <ArticleRow articleId={nextArticleId} />
+          </ListCard>
+        </>
+      )}
+      <MedicalNotice />
     </Screen>
   );
 }

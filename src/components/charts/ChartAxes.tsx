@@ -10,7 +10,7 @@ export interface AxisLabel {
   offset: number;
 }
 
-const LABEL_HEIGHT = textVariants.detail.lineHeight * FIXED_LAYOUT_FONT_SCALE;
+export const LABEL_HEIGHT = textVariants.detail.lineHeight * FIXED_LAYOUT_FONT_SCALE;
 /** An upper estimate for digits and dates; labels are placed before they can be measured. */
 const CHARACTER_WIDTH = 0.6 * textVariants.detail.fontSize * FIXED_LAYOUT_FONT_SCALE;
 const MIN_Y_LABEL_LENGTH = 3;

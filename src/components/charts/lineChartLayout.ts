@@ -1,6 +1,6 @@
 import { spacing } from '@/theme/tokens';
 
-import { getYAxisWidth, X_AXIS_HEIGHT, type AxisLabel } from './ChartAxes';
+import { getYAxisWidth, LABEL_HEIGHT, X_AXIS_HEIGHT, type AxisLabel } from './ChartAxes';
 import {
   calculateDomain,
   createScale,
@@ -19,7 +19,7 @@ export interface LineChartAxes {
   minYSpan?: number;
   /** Default to the ends and the centre of the domain. */
   xTicks?: readonly number[];
-  /** Default to about three round values. */
+  /** Ascending. Default to about three round values. */
   yTicks?: readonly number[];
   formatX: (x: number) => string;
   formatY: (y: number) => string;
@@ -36,6 +36,8 @@ interface LineChartLayout {
 /** Room for the marker and half a y label at the edges of the plot. */
 const PLOT_INSET = { x: spacing.sm, y: spacing.md };
 const Y_TICK_COUNT = 3;
+/** Digits are shorter than their line, so two lines may overlap a little. */
+const MIN_LABEL_DISTANCE = 0.7 * LABEL_HEIGHT;
 
 /** Drops a label that repeats its neighbour, as when the domain is a single day. */
 function buildLabels(
@@ -46,6 +48,17 @@ function buildLabels(
   return ticks
     .map((tick) => ({ text: formatTick(tick), offset: getOffset(tick) }))
     .filter((label, index, labels) => label.text !== labels[index + 1]?.text);
+}
+
+/** Moves two labels that would overlap, such as the limits of a narrow band, apart. */
+function separateLabels(labels: readonly AxisLabel[]): AxisLabel[] {
+  const [lower, upper] = labels;
+  if (!lower || !upper || labels.length > 2) return [...labels];
+  const shift = Math.max(0, MIN_LABEL_DISTANCE - Math.abs(lower.offset - upper.offset)) / 2;
+  return [
+    { ...lower, offset: lower.offset + shift },
+    { ...upper, offset: upper.offset - shift },
+  ];
 }
 
 export function calculateLineChartLayout(
@@ -61,7 +74,9 @@ export function calculateLineChartLayout(
     plotHeight - PLOT_INSET.y,
     PLOT_INSET.y,
   ]);
-  const yLabels = buildLabels(axes.yTicks ?? y.ticks(Y_TICK_COUNT), axes.formatY, y);
+  const yLabels = separateLabels(
+    buildLabels(axes.yTicks ?? y.ticks(Y_TICK_COUNT), axes.formatY, y),
+  );
 
   const plotWidth = width - getYAxisWidth(yLabels.map((label) => label.text));
   const [minX, maxX] = axes.xDomain ?? [points[0]?.x ?? 0, points.at(-1)?.x ?? 0];

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import type { RecordedDay, TrendSeries } from '@/models/trend';
+import { capitalizeText, formatRelativeDate } from '@/utils/format';
+
+import { TrendChart } from './TrendChart';
+import { TrendFigure } from './TrendFigure';
+import { METRIC_DEFINITIONS } from './metricDefinitions';
+import { describeSeries, describeStanding } from './trendText';
+
+const CHART_HEIGHT = 116;
+/** From this range on, daily values are too dense to show a direction without their average. */
+export const MIN_AVERAGED_DAYS = 90;
+
+function LatestValue({ series, day }: { series: TrendSeries; day: RecordedDay }): ReactElement {
+  const standing = describeStanding(series.metric, day);
+  return (
+    <Row justify="space-between" isWrapping>
+      <TrendFigure metric={series.metric} value={day.value} />
+      <Text
+        variant={standing.color === 'textSecondary' ? 'detail' : 'detailStrong'}
+        color={standing.color}
+      >
+        {standing.label}
+      </Text>
+    </Row>
+  );
+}
+
+export function TrendCard({ series }: { series: TrendSeries }): ReactElement {
+  const navigation = useNavigation();
+  const { metric, range, days, recordedDays } = series;
+  const { title, emptyMessage } = METRIC_DEFINITIONS[metric];
+  const latestDay = recordedDays.at(-1);
+  return (
+    <Touchable
+      aria-label={describeSeries(series)}
+      onPress={() => navigation.navigate('TrendDetail', { metric, dayCount: days.length })}
+    >
+      <Card gap="xs">
+        <Row gap="xs">
+          <Text variant="caption" isFlexible>
+            {title}
+          </Text>
+          {latestDay && latestDay.date !== range.to && (
+            <Text variant="detail">
+              {capitalizeText(formatRelativeDate(latestDay.date, range.to))}
+            </Text>
+          )}
+          <Icon name="chevron-right" />
+        </Row>
+        {latestDay ? (
+          <>
+            <LatestValue series={series} day={latestDay} />
+            <View aria-hidden>
+              <TrendChart
+                series={series}
+                height={CHART_HEIGHT}
+                hasMovingAverage={days.length >= MIN_AVERAGED_DAYS}
+                hasRangeTicks
+              />
+            </View>
+          </>
+        ) : (
+          <Stack gap="xxs">
+            <Text variant="rowTitle">Nothing in the last {days.length} days</Text>
+            <Text>{emptyMessage}</Text>
+          </Stack>
+        )}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,50 @@
+import { LOAD_TERM } from '@/domain/readiness/score';
+import { ACUTE_DAYS, ACWR_RANGE, CHRONIC_DAYS, MIN_HISTORY_DAYS } from '@/domain/training/workload';
+import type { Article } from '@/models/article';
+
+import { SOURCES } from './sources';
+
+export const ACWR_ARTICLE: Article = {
+  title: 'ACWR and its limits',
+  summary: 'This week’s load against your usual week.',
+  sections: [
+    {
+      heading: 'A ratio of two loads',
+      paragraphs: [
+        `The acute:chronic workload ratio, or ACWR, divides your load over the last ${ACUTE_DAYS} days by your average week over the last ${CHRONIC_DAYS}. At 1 you are training as much as usual. At 1.5 you are doing half as much again. Both periods end yesterday, and the ratio appears once you have ${MIN_HISTORY_DAYS} days of history.`,
+      ],
+      rows: [
+        [`Below ${ACWR_RANGE.min}`, 'A lighter week, no cost'],
+        [`${ACWR_RANGE.min} to ${ACWR_RANGE.max}`, 'Steady, no cost'],
+        [`${LOAD_TERM.startAcwr} to ${LOAD_TERM.fullAcwr}`, 'Costs more as it rises'],
+        [`${LOAD_TERM.fullAcwr} or more`, `−${LOAD_TERM.maxPenalty} points`],
+      ],
+    },
+    {
+      heading: 'Why people watch it',
+      paragraphs: [
+        'In sport research, rapid increases in load have been associated with injury, while a higher long-term load appears to be protective. The ratio is a quick way to notice such an increase.',
+      ],
+    },
+    {
+      heading: 'Why it is disputed',
+      paragraphs: [
+        'The latest week is on both sides of the division, which can create a correlation that is not real (Lolli). When researchers replaced the long-term load with random numbers, they found similar links to injury (Impellizzeri). And in a trial with 482 young footballers, managing load by the ratio did not prevent health problems.',
+      ],
+    },
+    {
+      heading: 'How to use it',
+      paragraphs: [
+        'The ratio cannot tell you whether you will get hurt. Read it as a note that your training has changed quickly, and ask whether you meant it to. A planned hard week will raise it, and a deload will lower it. It also jumps after a holiday, because a normal week is being compared with weeks of very little.',
+        'It only knows the sessions that Tonus has, so a week you forgot to log makes the next one look like a spike.',
+      ],
+    },
+  ],
+  estimates: `The ${ACWR_RANGE.min} to ${ACWR_RANGE.max} range and the ${LOAD_TERM.maxPenalty}-point cost are Tonus’s own estimates.`,
+  sources: [
+    SOURCES.loadAndInjury,
+    SOURCES.acwrCoupling,
+    SOURCES.acwrRandomLoads,
+    SOURCES.acwrTrial,
+  ],
+};

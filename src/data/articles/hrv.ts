@@ -1,0 +1,40 @@
+import { HRV_POINTS_PER_SD, MAX_Z_SCORE } from '@/domain/readiness/score';
+import { BASELINE_DAYS } from '@/domain/signals/baseline';
+import type { Article } from '@/models/article';
+
+import { SOURCES } from './sources';
+
+export const HRV_ARTICLE: Article = {
+  title: 'Heart rate variability',
+  summary: 'What HRV can tell a lifter, and what it can’t.',
+  sections: [
+    {
+      heading: 'The gaps between beats',
+      paragraphs: [
+        'Your heart does not tick like a clock. The time from one beat to the next keeps changing, and HRV puts a number on that change, in milliseconds.',
+        'There are two common ways to calculate it. RMSSD looks at the difference between neighbouring beats and mainly reflects the parasympathetic, or resting, side of your nervous system. SDNN is the overall spread of the gaps. Apple Health stores SDNN and Health Connect stores RMSSD.',
+      ],
+    },
+    {
+      heading: 'Compare only with yourself',
+      paragraphs: [
+        'Norms from long and short recordings are not interchangeable (Shaffer and Ginsberg 2017), so a friend’s number or an online table says little about yours.',
+        `Tonus averages your readings during sleep and compares the result with your previous ${BASELINE_DAYS} days. Each standard deviation above your average adds ${HRV_POINTS_PER_SD} points, and each one below takes ${HRV_POINTS_PER_SD} away. The count stops at ${MAX_Z_SCORE} either way, which limits the effect of one odd night.`,
+      ],
+    },
+    {
+      heading: 'What the research shows',
+      paragraphs: [
+        'Endurance training guided by HRV improved HRV more than fixed plans did, but the extra fitness was small and could have been chance (Manresa-Rocamora 2021). That evidence does not come from lifting.',
+        'HRV also does not measure muscle recovery. In ten trained men, changes in HRV after leg press had no clear link to their strength or to a blood marker of muscle damage. Your HRV can look fine while your legs are not, which is why Tonus tracks each muscle separately.',
+      ],
+    },
+  ],
+  estimates: `The ${HRV_POINTS_PER_SD} points per standard deviation and the ${BASELINE_DAYS}-day window are Tonus’s own estimates.`,
+  sources: [
+    SOURCES.hrvMetrics,
+    SOURCES.hrvGuidedTraining,
+    SOURCES.hrvAfterLifting,
+    SOURCES.sdnnAndRmssd,
+  ],
+};

@@ -1,0 +1,21 @@
+/** Plain text, because the app opens no links. */
+export const SOURCES = {
+  hrvGuidedTraining: 'Manresa-Rocamora 2021, a review of HRV-guided endurance training',
+  hrvAfterLifting: 'A study of HRV and strength after leg press, PubMed Central PMC6888606',
+  hrvMetrics: 'Shaffer and Ginsberg 2017, an overview of HRV metrics and norms',
+  sdnnAndRmssd: 'Explanations of SDNN and RMSSD by Bevel and Valencell, both vendors',
+  loadAndInjury: 'Research on training load and injury, PubMed Central PMC7534940',
+  acwrCoupling: 'Lolli, British Journal of Sports Medicine, volume 53, page 921',
+  acwrRandomLoads: 'Impellizzeri, doi 10.1007/s40279-020-01378-6',
+  acwrTrial: 'A load-management trial in youth football, reported at klokavskade.no',
+  sessionRpeMethod: 'Foster 2001, the session RPE method',
+  sessionRpeReview: 'Haddad 2017, a review of session RPE',
+  selfReports: 'Saw 2016, a review of self-reported and objective measures in athletes',
+  soreness: 'Tufano 2012, a study of soreness after eccentric knee exercise',
+  repeatedBout: 'A study of the repeated bout effect, PubMed 16293902',
+  trainingToFailure: 'Morán-Navarro 2017, a study of recovery after training to failure',
+  sleepDuration: 'American Academy of Sleep Medicine, advisory on adult sleep duration',
+  sleepLoss: 'Craven 2022, a review of sleep loss and physical performance',
+  eveningExercise: 'Stutz 2019, a review of evening exercise and sleep',
+  oneRepMax: 'Reynolds 2006, a study of predicting one-rep maximums',
+} as const;

@@ -1,0 +1,102 @@
+import { NORMAL_SCORE } from '@/domain/readiness/score';
+import type { ReadinessDay, SignalReading } from '@/models/readiness';
+import type { Insight } from '@/models/trend';
+import { calculateMean, calculateSampleSd } from '@/utils/math';
+
+import { getDayLoad, type TrendHistory } from './trendDays';
+
+export const MIN_INSIGHT_GROUP_DAYS = 8;
+/** Chance exceeds this many standard errors in about one comparison of twenty. */
+const MIN_STANDARD_ERRORS = 2;
+
+interface Comparison extends Pick<Insight, 'factor' | 'limits'> {
+  strainedMornings: ReadinessDay[];
+  restedMornings: ReadinessDay[];
+}
+
+function isScored(reading: SignalReading): boolean {
+  return reading.value !== null && reading.baseline !== null;
+}
+
+/** The full score has sleep and load terms, so it would differ between the groups by formula. */
+function getHeartScore({ hrv, rhr, readiness }: ReadinessDay): number | null {
+  if (!readiness || !(isScored(hrv) || isScored(rhr))) return null;
+  return NORMAL_SCORE + readiness.components.hrv + readiness.components.rhr;
+}
+
+function listOutcomes(mornings: readonly ReadinessDay[], outcome: Insight['outcome']): number[] {
+  return mornings
+    .filter((morning) => !morning.checkIn?.isSick)
+    .flatMap(
+      (morning) => (outcome === 'feel' ? morning.checkIn?.feel : getHeartScore(morning)) ?? [],
+    );
+}
+
+/** Returns the value that `share` of `values` lie below, or 0 when `values` is empty. */
+function findQuantile(values: readonly number[], share: number): number {
+  return [...values].sort((left, right) => left - right)[Math.floor(share * values.length)] ?? 0;
+}
+
+/** A hard day has at least the median load of the training days. */
+function compareTraining(history: TrendHistory): Comparison {
+  const loads = history.days.map((day) => getDayLoad(history, day));
+  const trainingLoads = loads.filter((load): load is number => load !== null && load > 0);
+  const hardLoad = findQuantile(trainingLoads, 1 / 2);
+  function listMorningsAfter(isMatch: (load: number) => boolean): ReadinessDay[] {
+    return history.days.filter((_, index) => {
+      const previousLoad = loads[index - 1] ?? null;
+      return previousLoad !== null && isMatch(previousLoad);
+    });
+  }
+  return {
+    factor: 'training',
+    limits: { strained: hardLoad, rested: 0 },
+    strainedMornings: listMorningsAfter((load) => load > 0 && load >= hardLoad),
+    restedMornings: listMorningsAfter((load) => load === 0),
+  };
+}
+
+/** Short and long are the user's own lowest and highest thirds. */
+function compareSleep({ days }: TrendHistory): Comparison {
+  const durationsMin = days.flatMap((day) => day.sleep.value ?? []);
+  const shortMin = findQuantile(durationsMin, 1 / 3);
+  const longMin = findQuantile(durationsMin, 2 / 3);
+  return {
+    factor: 'sleep',
+    limits: { strained: shortMin, rested: longMin },
+    strainedMornings: days.filter(({ sleep }) => sleep.value !== null && sleep.value < shortMin),
+    restedMornings: days.filter(({ sleep }) => sleep.value !== null && sleep.value >= longMin),
+  };
+}
+
+/** Uses Welch's standard error, which does not assume equal variances. */
+function isClearDifference(left: readonly number[], right: readonly number[]): boolean {
+  const standardError = Math.sqrt(
+    calculateSampleSd(left) ** 2 / left.length + calculateSampleSd(right) ** 2 / right.length,
+  );
+  return Math.abs(calculateMean(left) - calculateMean(right)) > MIN_STANDARD_ERRORS * standardError;
+}
+
+/** Tests only the first outcome with enough days, because every further test adds false findings. */
+function testComparison(comparison: Comparison): Insight | null {
+  for (const outcome of ['heartScore', 'feel'] as const) {
+    const strained = listOutcomes(comparison.strainedMornings, outcome);
+    const rested = listOutcomes(comparison.restedMornings, outcome);
+    if (Math.min(strained.length, rested.length) < MIN_INSIGHT_GROUP_DAYS) continue;
+    if (!isClearDifference(strained, rested)) return null;
+    return {
+      factor: comparison.factor,
+      limits: comparison.limits,
+      outcome,
+      strained: { mean: calculateMean(strained), dayCount: strained.length },
+      rested: { mean: calculateMean(rested), dayCount: rested.length },
+    };
+  }
+  return null;
+}
+
+export function findInsights(history: TrendHistory): Insight[] {
+  return [compareTraining(history), compareSleep(history)].flatMap(
+    (comparison) => testComparison(comparison) ?? [],
+  );
+}
