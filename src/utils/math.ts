@@ -26,3 +26,12 @@ export function calculateSampleSd(values: readonly number[]): number {
   for (const value of values) squaredSum += (value - mean) * (value - mean);
   return Math.sqrt(squaredSum / (values.length - 1));
 }
+
+/** Returns the middle value, or the lower of the middle two. `values` must not be empty. */
+export function findLowerMedian(values: readonly number[]): number {
+  const median = [...values].sort((left, right) => left - right)[
+    Math.floor((values.length - 1) / 2)
+  ];
+  if (median === undefined) throw new RangeError('findLowerMedian needs at least one value');
+  return median;
+}
