@@ -1,5 +1,61 @@
-import type { TodaySnapshot } from '@/models/today';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function BriefingCard(_props: { snapshot: TodaySnapshot }): null {
-  return null;
+import { Button, Card, CardHeader, showToast, Stack, Text } from '@/components/ui';
+import { buildBriefing } from '@/domain/coaching/briefing';
+import { getBriefingAction, type BriefingAction } from '@/domain/coaching/briefingAction';
+import { decideToday, isTrainingDecision } from '@/domain/coaching/decision';
+import { useAction } from '@/hooks/useAction';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useSleepSchedule } from '@/hooks/useSleepSchedule';
+import type { SplitDay } from '@/models/split';
+import type { TodaySnapshot } from '@/models/today';
+import { chooseDayForToday } from '@/services/split';
+
+function BriefingButton({
+  action,
+  isPrimary,
+}: {
+  action: BriefingAction;
+  isPrimary: boolean;
+}): ReactElement {
+  const context = useAppContext();
+  const navigation = useNavigation();
+  const swap = useAction(async (day: SplitDay) => {
+    await chooseDayForToday(context, day.id);
+    showToast(`Today is now ${day.name}`);
+  }, 'Today’s plan couldn’t be changed.');
+
+  function handlePress(): void {
+    if (action.kind === 'swap') void swap.run(action.day);
+    else if (action.kind === 'log')
+      navigation.navigate('LogSession', { template: action.template });
+    else navigation.navigate('Tabs', { screen: 'Muscles' });
+  }
+
+  return (
+    <Button
+      label={action.label}
+      variant={isPrimary ? 'primary' : 'secondary'}
+      isBusy={swap.isRunning}
+      onPress={handlePress}
+    />
+  );
+}
+
+export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
+  const schedule = useSleepSchedule();
+  const decision = decideToday(snapshot, schedule);
+  const { headline, sentences } = buildBriefing(snapshot, schedule);
+  const action = getBriefingAction(snapshot, decision);
+  return (
+    <Card>
+      <Stack gap="xs">
+        <CardHeader caption="Coach briefing" color="accent" />
+        <Text variant="cardTitle">{headline}</Text>
+        <Text>{sentences.join(' ')}</Text>
+      </Stack>
+      {action && <BriefingButton action={action} isPrimary={isTrainingDecision(decision)} />}
+    </Card>
+  );
 }

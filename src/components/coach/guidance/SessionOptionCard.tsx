@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { getSessionIcon } from '@/components/common/sessionIcons';
+import { Badge, Button, Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
+import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
+import { ACTIVITY_LABELS } from '@/models/activity';
+import type { SessionOption, UsualExercise } from '@/models/coaching';
+import { MUSCLE_LABELS } from '@/models/muscle';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { findMaxBy } from '@/utils/collections';
+import { formatCount, formatDuration, formatWeight } from '@/utils/format';
+
+function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement {
+  const units = useSettingsStore((settings) => settings.units);
+  const topSet = findMaxBy(latestSets, ({ weightKg }) => weightKg);
+  return (
+    <Row accessible>
+      <Text color="text" isFlexible>
+        {exercise.name}
+      </Text>
+      {topSet && (
+        <Text variant="detail" isTabular>
+          {topSet.weightKg > 0
+            ? `${formatWeight(topSet.weightKg, units)} × ${topSet.reps}`
+            : formatCount(topSet.reps, 'rep')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+interface SessionOptionCardProps {
+  option: SessionOption;
+  exercises: readonly UsualExercise[];
+  isRecommended: boolean;
+}
+
+export function SessionOptionCard({
+  option,
+  exercises,
+  isRecommended,
+}: SessionOptionCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { title, reason, activityType, muscles, durationMin, maxRpe, splitDayId } = option;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile name={getSessionIcon(option)} />
+        <Stack isFlexible>
+          <Row justify="space-between" isWrapping gap="xs">
+            <Text variant="cardTitle" role="heading">
+              {title}
+            </Text>
+            {isRecommended && <Badge label="Best fit" tone="green" />}
+          </Row>
+          <Text variant="detail">
+            {ACTIVITY_LABELS[activityType]} · {formatDuration(durationMin)} · up to RPE {maxRpe}
+          </Text>
+        </Stack>
+      </Row>
+      <Text>{reason}</Text>
+      {muscles.length > 0 && (
+        <Row isWrapping gap="xs">
+          {muscles.map((muscle) => (
+            <Badge key={muscle} label={MUSCLE_LABELS[muscle]} />
+          ))}
+        </Row>
+      )}
+      {exercises.length > 0 && (
+        <>
+          <Divider />
+          <Stack gap="xs">
+            <Row justify="space-between" isWrapping>
+              <Text variant="caption">Your usual exercises</Text>
+              <Text variant="caption">Last time</Text>
+            </Row>
+            {exercises.map((usual) => (
+              <UsualExerciseRow key={usual.exercise.id} {...usual} />
+            ))}
+          </Stack>
+        </>
+      )}
+      <Button
+        label={`Log ${splitDayId === null ? title.toLowerCase() : title}`}
+        variant={isRecommended ? 'primary' : 'secondary'}
+        onPress={() =>
+          navigation.navigate('LogSession', { template: createOptionTemplate(option, exercises) })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { MuscleRolePicker } from '@/components/common/MusclePicker';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  Icon,
+  Row,
+  Sheet,
+  Stack,
+  Stepper,
+  Text,
+} from '@/components/ui';
+import {
+  selectActivityType,
+  selectSplitDay,
+  stepDuration,
+  stepRpe,
+  usesSplitDays,
+} from '@/domain/coaching/simulatorInput';
+import { ACTIVITY_LABELS, ACTIVITY_TYPES, isRestorativeType } from '@/models/activity';
+import type { SimulatedSession } from '@/models/coaching';
+import type { TodaySnapshot } from '@/models/today';
+import { spacing } from '@/theme/tokens';
+
+interface SimulatorInputsProps {
+  snapshot: TodaySnapshot;
+  input: SimulatedSession;
+  onChange: (input: SimulatedSession) => void;
+}
+
+function MuscleChoice({ snapshot, input, onChange }: SimulatorInputsProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const days = usesSplitDays(input.activityType) ? snapshot.splitDays : [];
+  return (
+    <ChipGroup>
+      {days.map((day) => (
+        <Chip
+          key={day.id}
+          role="checkbox"
+          label={day.name}
+          isSelected={day.id === input.splitDayId}
+          onPress={() => onChange(selectSplitDay(input, day.id === input.splitDayId ? null : day))}
+        />
+      ))}
+      <Chip label="Edit muscles" onPress={() => setIsPickerOpen(true)} />
+      <Sheet
+        title="Muscles"
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        footer={<Button label="Done" onPress={() => setIsPickerOpen(false)} />}
+      >
+        <MuscleRolePicker
+          value={input.muscles}
+          onChange={(muscles) => onChange({ ...input, muscles })}
+        />
+      </Sheet>
+    </ChipGroup>
+  );
+}
+
+export function SimulatorInputs({
+  conflict,
+  ...props
+}: SimulatorInputsProps & { conflict: string | null }): ReactElement {
+  const { snapshot, input, onChange } = props;
+  return (
+    <Card gap="sm">
+      <Stack>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Activity type"
+          showsHorizontalScrollIndicator={false}
+          style={styles.typeScroller}
+          contentContainerStyle={styles.typeChips}
+        >
+          {ACTIVITY_TYPES.map((activityType) => (
+            <Chip
+              key={activityType}
+              role="radio"
+              label={ACTIVITY_LABELS[activityType]}
+              isSelected={activityType === input.activityType}
+              onPress={() => onChange(selectActivityType(input, activityType, snapshot.plan.day))}
+            />
+          ))}
+        </ScrollView>
+        {!isRestorativeType(input.activityType) && <MuscleChoice {...props} />}
+      </Stack>
+      <Row isWrapping>
+        <Stepper
+          label="Duration"
+          value={`${input.durationMin}`}
+          unit="min"
+          onStep={(direction) => onChange(stepDuration(input, direction))}
+        />
+        <Stepper
+          label="Effort"
+          value={`${input.rpe}`}
+          unit="RPE"
+          onStep={(direction) => onChange(stepRpe(input, direction))}
+        />
+      </Row>
+      {conflict && (
+        <Row>
+          <Icon name="alert-circle-outline" size="sm" color="amber" />
+          <Text variant="detail" color="amber" isFlexible aria-live="polite">
+            {conflict}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Runs to the card's edges, so that a cut-off chip shows that the row scrolls.
+  typeScroller: { marginHorizontal: -spacing.lg },
+  typeChips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,35 @@
+import type { SessionTemplate } from '@/models/session';
+import type { SplitDay } from '@/models/split';
+import type { TodaySnapshot } from '@/models/today';
+
+import { isTrainingDecision, type Decision } from './decision';
+import { createOptionTemplate } from './optionTemplate';
+import { listSessionOptions } from './sessionOptions';
+
+export type BriefingAction = { label: string } & (
+  | { kind: 'log'; template: SessionTemplate }
+  | { kind: 'swap'; day: SplitDay }
+  | { kind: 'showMuscles' }
+);
+
+/** Returns what the briefing's button does; null when the advice is to do nothing. */
+export function getBriefingAction(
+  snapshot: TodaySnapshot,
+  decision: Decision,
+): BriefingAction | null {
+  if (decision.kind === 'sick' || decision.kind === 'protectSleep') return null;
+  if (decision.kind === 'done') return { kind: 'showMuscles', label: 'See muscle recovery' };
+  if (decision.kind === 'swap')
+    return { kind: 'swap', label: `Swap to ${decision.day.name}`, day: decision.day };
+
+  const [option] = listSessionOptions(snapshot, decision);
+  if (!option) return null;
+  const day = isTrainingDecision(decision) ? decision.day : null;
+  const label = `Log ${day?.name ?? option.title.toLowerCase()}`;
+  // The form fills a whole split day from last time, which would bring a flagged muscle back.
+  if (!day || option.muscles.length < day.muscles.length)
+    return { kind: 'log', label, template: createOptionTemplate(option) };
+  const effort =
+    decision.kind === 'lighter' ? { rpe: option.maxRpe, durationMin: option.durationMin } : {};
+  return { kind: 'log', label, template: { splitDayId: day.id, ...effort } };
+}

@@ -1,0 +1,41 @@
+import { MUSCLE_LABELS, type Muscle } from '@/models/muscle';
+import { formatDate, formatList, formatRelativeDate } from '@/utils/format';
+import { countDaysBetween, getMinuteOfDay, HOUR_MS, toLocalDate } from '@/utils/time';
+
+const SINGULAR_MUSCLES: readonly Muscle[] = ['chest', 'upper_back', 'lower_back', 'neck'];
+
+export function formatMuscleName(muscle: Muscle): string {
+  return MUSCLE_LABELS[muscle].toLowerCase();
+}
+
+export function formatMuscleList(muscles: readonly Muscle[]): string {
+  return formatList(muscles.map(formatMuscleName));
+}
+
+/** Returns "your chest is" or "your quads are". */
+export function formatMuscleSubject(muscle: Muscle): string {
+  return `your ${formatMuscleName(muscle)} ${SINGULAR_MUSCLES.includes(muscle) ? 'is' : 'are'}`;
+}
+
+/** The hours before this one belong to the previous date's night. */
+const MORNING_START_HOUR = 5;
+const DAY_PARTS = [
+  { name: 'morning', endHour: 12 },
+  { name: 'afternoon', endHour: 17 },
+  { name: 'evening', endHour: 22 },
+] as const;
+/** From this many days ahead, a weekday's name would be ambiguous. */
+const WEEK_DAYS = 7;
+
+/** Returns, for example, "this afternoon", "tonight", "tomorrow morning" or "Saturday evening". */
+export function formatDayPart(instant: number, now: number): string {
+  const hour = getMinuteOfDay(instant) / 60;
+  const isAfterMidnight = hour < MORNING_START_HOUR;
+  const part = isAfterMidnight ? undefined : DAY_PARTS.find(({ endHour }) => hour < endHour)?.name;
+  const today = toLocalDate(now);
+  const date = toLocalDate(isAfterMidnight ? instant - 12 * HOUR_MS : instant);
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset <= 0) return part ? `this ${part}` : 'tonight';
+  if (dayOffset >= WEEK_DAYS) return formatRelativeDate(date, today);
+  return `${dayOffset === 1 ? 'tomorrow' : formatDate(date, 'weekday')} ${part ?? 'night'}`;
+}

@@ -1,0 +1,62 @@
+import type { SleepSchedule } from '@/models/settings';
+import type { TodaySnapshot } from '@/models/today';
+import { formatDate, formatDuration, formatMinuteOfDay, formatTime } from '@/utils/format';
+import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+
+import { buildForecast, isNearBest, type Forecast } from './forecast';
+import { findRoutine, getUsualStartAfter } from './routine';
+import { getWakingDay, type WakingDay } from './wakingDay';
+
+/** Within this span of the usual start, it is "about" that time. */
+const USUAL_START_TOLERANCE_MS = 30 * MINUTE_MS;
+
+/** Returns a clause such as "bedtime is in 1 h 30 min". */
+export function describeBedtime({ bedAt }: WakingDay, now: number): string {
+  if (now >= bedAt) return `it’s past your ${formatTime(bedAt)} bedtime`;
+  return `bedtime is in ${formatDuration(Math.ceil((bedAt - now) / MINUTE_MS))}`;
+}
+
+function describeBestTime({ marker, bestHour }: Forecast): string {
+  return marker === 'trainNow'
+    ? 'now is a good time to start'
+    : `your best window is around ${formatTime(bestHour.start)}`;
+}
+
+function compareWithUsualStart(forecast: Forecast, usualStart: number, now: number): string {
+  const usualTime = formatTime(usualStart);
+  const usualHour = forecast.hours.find(({ start }) => usualStart < start + HOUR_MS);
+  const isUsualNearBest = usualHour !== undefined && isNearBest(usualHour, forecast.bestHour);
+
+  if (forecast.marker === 'trainLater') {
+    return isUsualNearBest && usualStart > now
+      ? `You usually start around ${usualTime}, which is in today’s best window.`
+      : `You usually start around ${usualTime}, but ${describeBestTime(forecast)}.`;
+  }
+  if (Math.abs(usualStart - now) <= USUAL_START_TOLERANCE_MS)
+    return `It’s about your usual ${usualTime} start, and a good time to go.`;
+  if (usualStart < now)
+    return `It’s later than your usual ${usualTime}, but still a good time to start.`;
+  return isUsualNearBest
+    ? `Now is a good time, and so is your usual ${usualTime}.`
+    : `Now is a better time to start than your usual ${usualTime}.`;
+}
+
+/** Returns one sentence on when to train, in agreement with the forecast's marker. */
+export function describeTiming(snapshot: TodaySnapshot, schedule: SleepSchedule): string | null {
+  const { now, day } = snapshot;
+  const wakingDay = getWakingDay(now, schedule);
+  if (wakingDay.phase === 'pastBedtime')
+    return `It’s past your bedtime, so it’s better left until you’ve slept.`;
+  if (wakingDay.phase === 'late') return `Keep it short, as ${describeBedtime(wakingDay, now)}.`;
+
+  const routine = findRoutine(snapshot, wakingDay);
+  const forecast = buildForecast(snapshot, schedule);
+  if (routine?.isUsualDayOff) {
+    const dayOff = `${formatDate(day.date, 'weekday')} is usually a day off for you`;
+    return forecast ? `${dayOff}, but if you train, ${describeBestTime(forecast)}.` : `${dayOff}.`;
+  }
+  if (!forecast)
+    return routine && `You usually start around ${formatMinuteOfDay(routine.startMinute)}.`;
+  if (!routine) return `By the forecast, ${describeBestTime(forecast)}.`;
+  return compareWithUsualStart(forecast, getUsualStartAfter(routine, wakingDay.wakeAt), now);
+}

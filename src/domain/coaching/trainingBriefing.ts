@@ -1,0 +1,116 @@
+import type { Briefing } from '@/models/coaching';
+import type { SleepSchedule } from '@/models/settings';
+import type { TodaySnapshot } from '@/models/today';
+import { capitalizeText } from '@/utils/format';
+
+import { getCoachingScore, type MuscleLimit, type TrainingDecision } from './decision';
+import { formatDayPart, formatMuscleList, formatMuscleName, formatMuscleSubject } from './phrases';
+import { listTrainableMuscles } from './readyMuscles';
+import { describeScoreReason } from './scoreReason';
+import { describeTiming } from './timingAdvice';
+import { findOngoingBreakDays } from './trainingBreak';
+import { getWakingDay, type WakingDay } from './wakingDay';
+
+// Scores from which the headline's wording changes; the decision does not.
+const GOOD_SCORE = 60;
+const PEAK_SCORE = 85;
+
+function describeLimit({ state, isFlagged }: MuscleLimit, now: number): string {
+  if (isFlagged) return `You marked your ${formatMuscleName(state.muscle)} as sore or injured`;
+  const readyTime = state.readyAt === null ? '' : ` (ready ${formatDayPart(state.readyAt, now)})`;
+  return `${capitalizeText(formatMuscleSubject(state.muscle))} only ${state.recoveryPct}% recovered${readyTime}`;
+}
+
+function getPlannedHeadline(
+  snapshot: TodaySnapshot,
+  kind: 'push' | 'asPlanned',
+  dayName: string,
+): string {
+  const score = getCoachingScore(snapshot);
+  const wasLowYesterday = snapshot.previousDays.at(-1)?.readiness?.band === 'low';
+  if (findOngoingBreakDays(snapshot) !== null) return `Ease back in with ${dayName}`;
+  if (kind === 'push')
+    return score >= PEAK_SCORE ? `In top shape for ${dayName}` : `A strong day for ${dayName}`;
+  if (wasLowYesterday) return `Back on track for ${dayName}`;
+  return score >= GOOD_SCORE
+    ? `A good day for ${dayName}`
+    : `${capitalizeText(dayName)}, as planned`;
+}
+
+function getHeadline(
+  snapshot: TodaySnapshot,
+  decision: TrainingDecision,
+  wakingDay: WakingDay,
+): string {
+  const dayName = decision.day?.name ?? 'training';
+  switch (decision.kind) {
+    case 'swap':
+      return `Swap ${decision.plannedDay.name} for ${dayName}`;
+    case 'restMuscle':
+      return `Rest your ${formatMuscleName(decision.limit.state.muscle)} today`;
+    case 'lighter':
+      if (wakingDay.phase === 'pastBedtime') return `Sleep first, ${dayName} can wait`;
+      return decision.cause === 'muscle' ? `Go easy on ${dayName}` : `Keep ${dayName} light`;
+    default:
+      return getPlannedHeadline(snapshot, decision.kind, dayName);
+  }
+}
+
+function describePlannedEffort(
+  snapshot: TodaySnapshot,
+  { kind, maxRpe }: TrainingDecision,
+): string {
+  const breakDays = findOngoingBreakDays(snapshot);
+  if (breakDays !== null)
+    return `After ${breakDays} days without lifting, start below your old weights and treat RPE ${maxRpe} as a ceiling.`;
+  const { limitingMuscle } = snapshot;
+  const instruction =
+    kind === 'push' ? `work up to RPE ${maxRpe}` : `train as usual, up to RPE ${maxRpe}`;
+  if (!limitingMuscle?.lastTrained)
+    return `${capitalizeText(instruction)}, and log it so that Tonus can follow your recovery.`;
+  const recovery =
+    limitingMuscle.recoveryPct === 100 ? 'fully' : `at least ${limitingMuscle.recoveryPct}%`;
+  return `Today’s muscles are ${recovery} recovered, so ${instruction}.`;
+}
+
+/** Returns one sentence on what to train and how hard. */
+function describeEffort(snapshot: TodaySnapshot, decision: TrainingDecision): string {
+  const { now } = snapshot;
+  const { maxRpe } = decision;
+  switch (decision.kind) {
+    case 'swap':
+      return `${describeLimit(decision.limit, now)}, so do ${decision.day.name} instead, up to RPE ${maxRpe}.`;
+    case 'restMuscle': {
+      const muscles = listTrainableMuscles(snapshot);
+      const alternative =
+        muscles.length > 0
+          ? `train ${formatMuscleList(muscles)} instead, up to RPE ${maxRpe}`
+          : 'keep to easy cardio or mobility';
+      return `${describeLimit(decision.limit, now)}, so ${alternative}.`;
+    }
+    case 'lighter':
+      if (decision.cause === 'muscle')
+        return `${describeLimit(decision.limit, now)}, so ${decision.limit.isFlagged ? 'leave that work out' : 'take some weight off'} and stop at RPE ${maxRpe}.`;
+      return decision.cause === 'bedtime'
+        ? `Hard training this late can cost you sleep, so stop at RPE ${maxRpe}.`
+        : `A score of ${getCoachingScore(snapshot)} calls for less, not for rest: take some weight off and stop at RPE ${maxRpe}.`;
+    default:
+      return describePlannedEffort(snapshot, decision);
+  }
+}
+
+export function buildTrainingBriefing(
+  snapshot: TodaySnapshot,
+  decision: TrainingDecision,
+  schedule: SleepSchedule,
+): Briefing {
+  const timing = describeTiming(snapshot, schedule);
+  return {
+    headline: getHeadline(snapshot, decision, getWakingDay(snapshot.now, schedule)),
+    sentences: [
+      describeScoreReason(snapshot),
+      describeEffort(snapshot, decision),
+      ...(timing ? [timing] : []),
+    ],
+  };
+}
