@@ -12,6 +12,7 @@ import type { NodeContext } from '@dev/node/nodeContext';
 import { seedOnboarding } from '@dev/sampleData/seed';
 
 import { restoreBackupFile, writeBackupFile } from './backupFiles';
+import { reportCoaching } from './coachingReport';
 import { resolveArgumentPath, runJsonCommand, withTemporaryContext } from './command';
 import { reportDays } from './dayReport';
 import { reportMuscles } from './muscleReport';
@@ -58,6 +59,7 @@ runJsonCommand(async () => {
       days: await reportDays(context),
       muscles: await reportMuscles(context),
       sessions: await reportSessions(context),
+      coaching: await reportCoaching(context, scenario.simulation),
       restoreError,
     };
   });
