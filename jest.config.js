@@ -44,6 +44,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,dev,plugins,scripts}/**/__tests__/**/*.test.ts'],
       setupFiles: ['<rootDir>/dev/testing/seedProperties.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       moduleNameMapper,
       transformIgnorePatterns,
     },
