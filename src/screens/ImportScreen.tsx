@@ -1,12 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { StackHeader } from '@/components/common/StackHeader';
-import { Screen } from '@/components/ui';
+import { ImportPreview } from '@/components/import/ImportPreview';
+import { ImportResult } from '@/components/import/ImportResult';
+import { ImportStart } from '@/components/import/ImportStart';
+import { playSuccessHaptic } from '@/components/ui';
+import type { PickedLog } from '@/hooks/useLogPicker';
+import type { ImportSummary } from '@/models/import';
 
 export function ImportScreen(): ReactElement {
+  const [picked, setPicked] = useState<PickedLog | null>(null);
+  const [result, setResult] = useState<ImportSummary | null>(null);
+
+  function handleImported(summary: ImportSummary): void {
+    playSuccessHaptic();
+    setResult(summary);
+  }
+
+  if (!picked) return <ImportStart onPicked={setPicked} />;
+  if (result)
+    return <ImportResult source={picked.log.source} fileName={picked.fileName} summary={result} />;
   return (
-    <Screen>
-      <StackHeader title="Import" />
-    </Screen>
+    <ImportPreview picked={picked} onImported={handleImported} onCancel={() => setPicked(null)} />
   );
 }

@@ -5,6 +5,7 @@ import { insertTopSets } from '@/database/topSetRepository';
 import { buildTopSets } from '@/domain/training/sessionBuilder';
 import type { Session, TopSetInput } from '@/models/session';
 import { readExerciseIndex } from '@/services/exerciseIndex';
+import { memoizeByKey } from '@/utils/memoize';
 
 import { createExerciseResolver } from './exerciseResolver';
 import { updateRecordFlags } from './recordFlags';
@@ -21,8 +22,9 @@ export async function insertSessions(
   createId: () => string,
 ): Promise<void> {
   const resolver = createExerciseResolver(await readExerciseIndex(sql), createId);
+  const resolveExercise = memoizeByKey(resolver.resolveExercise);
   const topSets = entries.flatMap((entry) =>
-    buildTopSets(entry.session, entry.topSets, resolver.resolveExercise),
+    buildTopSets(entry.session, entry.topSets, resolveExercise),
   );
   await upsertCustomExercises(sql, resolver.listCreatedExercises());
   await upsertSessions(
@@ -30,8 +32,13 @@ export async function insertSessions(
     entries.map((entry) => entry.session),
   );
   await insertTopSets(sql, topSets);
+  const changed = {
+    start: entries.reduce((earliest, { session }) => Math.min(earliest, session.start), Infinity),
+    end: entries.reduce((latest, { session }) => Math.max(latest, session.start), -Infinity),
+  };
   await updateRecordFlags(
     sql,
     topSets.map((topSet) => topSet.exerciseId),
+    changed,
   );
 }

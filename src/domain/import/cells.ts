@@ -1,0 +1,71 @@
+import type { WeightUnit } from '@/models/settings';
+
+const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[.,\s]\d{3})+$/;
+/** "1,035" is a plausible weight both as 1.035 and as 1035. */
+const AMBIGUOUS_WEIGHT = /^1,\d{3}$/;
+const CLOCK_DURATION = /^(?:(\d+):)?(\d+):(\d{2})$/;
+const UNIT_DURATION = /^(?:(\d+) ?h)? ?(?:(\d+) ?m(?:in)?)? ?(?:(\d+) ?s)?$/i;
+const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
+
+const UNITS_BY_KEYWORD = new Map<string, WeightUnit>([
+  ['kg', 'kg'],
+  ['kgs', 'kg'],
+  ['lb', 'lb'],
+  ['lbs', 'lb'],
+]);
+
+// A file repeats a few keywords on every row, and Unicode normalisation is slow on Hermes.
+const PLAIN_KEYWORD = /^[a-z]*$/i;
+
+/** Reduces a column name, month or keyword to lowercase ASCII letters and digits. */
+export function foldKeyword(text: string): string {
+  if (PLAIN_KEYWORD.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/ı/g, 'i')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+/** Accepts either decimal mark. Returns 0 for an empty cell and null for anything else. */
+export function parseNumber(text: string): number | null {
+  if (text === '') return 0;
+  if (!DECIMAL_NUMBER.test(text)) return null;
+  const value = Number(text.replace(',', '.'));
+  return Number.isFinite(value) ? value : null;
+}
+
+export function parseWeight(text: string): number | null {
+  return AMBIGUOUS_WEIGHT.test(text) ? null : parseNumber(text);
+}
+
+export function parseWeightUnit(text: string): WeightUnit | undefined {
+  return UNITS_BY_KEYWORD.get(foldKeyword(text));
+}
+
+/** Parses `4543`, `4,543`, `1:15:43` or `1h 15min`. Returns 0 for anything else. */
+export function parseDurationSec(text: string): number {
+  if (GROUPED_INTEGER.test(text)) return Number(text.replace(/\D/g, ''));
+  const plainSeconds = parseNumber(text);
+  if (plainSeconds !== null) return plainSeconds;
+  const match = CLOCK_DURATION.exec(text) ?? UNIT_DURATION.exec(text.replace(/\s+/g, ' '));
+  const [, hours = 0, minutes = 0, seconds = 0] = match ?? [];
+  return (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
+}
+
+/** Composes accents and removes control characters other than tabs and line breaks. */
+export function cleanNote(text: string): string {
+  return text.replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+}
+
+/** Like `cleanNote`, and puts `text` on one line with single spaces. */
+export function cleanName(text: string): string {
+  return cleanNote(text).replace(/\s+/g, ' ');
+}
+
+/** Cuts `text` to `maxLength` code units, ellipsis included, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}

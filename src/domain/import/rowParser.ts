@@ -1,0 +1,65 @@
+import type { SkipReason } from '@/models/import';
+import { SESSION_LIMITS } from '@/models/session';
+import type { WeightUnit } from '@/models/settings';
+
+import { parseDurationSec, parseNumber, parseWeight, parseWeightUnit } from './cells';
+import type { CellReader, Field } from './logFormat';
+
+export interface SetValues {
+  weight: number;
+  unit: WeightUnit | undefined;
+  reps: number;
+  /** Null when missing or outside the scale. */
+  rpe: number | null;
+  seconds: number;
+  hasDistance: boolean;
+}
+
+export interface InvalidCell {
+  invalidField: Field;
+}
+
+const UNIT_COLUMNS = [
+  ['weightKg', 'kg'],
+  ['weightLb', 'lb'],
+] as const;
+
+/** A file with a column for each unit fills one or both. */
+function parseWeightCells(getCell: CellReader): Pick<SetValues, 'weight' | 'unit'> | InvalidCell {
+  for (const [field, unit] of UNIT_COLUMNS) {
+    const weight = parseWeight(getCell(field));
+    if (weight === null) return { invalidField: field };
+    if (weight !== 0) return { weight, unit };
+  }
+  const weight = parseWeight(getCell('weight'));
+  if (weight === null) return { invalidField: 'weight' };
+  const unitText = getCell('weightUnit');
+  const unit = parseWeightUnit(unitText);
+  if (weight !== 0 && unitText !== '' && !unit) return { invalidField: 'weightUnit' };
+  return { weight, unit };
+}
+
+/** Parses the numbers of one set. Strong writes 0 for a missing value, so the two are equal. */
+export function parseSetValues(getCell: CellReader): SetValues | InvalidCell {
+  const load = parseWeightCells(getCell);
+  if ('invalidField' in load) return load;
+  const reps = parseNumber(getCell('reps'));
+  if (reps === null || reps < 0) return { invalidField: 'reps' };
+  const rpe = parseNumber(getCell('rpe')) ?? 0;
+  const hasReps = reps >= SESSION_LIMITS.reps.min;
+  return {
+    weight: load.weight,
+    unit: load.unit,
+    reps,
+    rpe: rpe >= SESSION_LIMITS.rpe.min && rpe <= SESSION_LIMITS.rpe.max ? rpe : null,
+    seconds: hasReps ? 0 : Math.max(0, parseDurationSec(getCell('time'))),
+    hasDistance: !hasReps && parseNumber(getCell('distance')) !== 0,
+  };
+}
+
+/** Returns why a working row is not stored as a set, or null if it is. */
+export function findSkipReason({ reps, seconds, hasDistance }: SetValues): SkipReason | null {
+  if (reps > SESSION_LIMITS.reps.max) return 'tooManyReps';
+  if (reps >= SESSION_LIMITS.reps.min) return null;
+  return seconds > 0 || hasDistance ? 'timed' : 'noReps';
+}
