@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from './connection';
 
 /** How a field is stored: as it is, as 0 or 1, or as JSON text. */
-type ColumnEncoding = 'plain' | 'boolean' | 'json';
+export type ColumnEncoding = 'plain' | 'boolean' | 'json';
 
 /** Maps a model to a table whose column names equal the model's field names. */
 export interface Table<Model> {
