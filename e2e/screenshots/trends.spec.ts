@@ -6,7 +6,7 @@ import type { FixtureName } from '@dev/fixtures';
 import { clickControl, openApp, test } from '../support/app';
 import { saveScreenshot } from '../support/screenshot';
 
-const OVERVIEW_HEIGHT = 2400;
+const OVERVIEW_HEIGHT = 2700;
 const DETAIL_HEIGHT = 1100;
 const ARTICLE_HEIGHT = 2100;
 const METRIC_TITLES = {

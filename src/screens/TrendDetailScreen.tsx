@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/types';
 import type { ServiceContext } from '@/services/context';
 import { loadTrendDetail } from '@/services/trends';
 
-const SKELETON_HEIGHTS = [446, 154, 100];
+const SKELETON_HEIGHTS = [436, 196, 100];
 
 export function TrendDetailScreen({ route }: ScreenProps<'TrendDetail'>): ReactElement {
   const { metric } = route.params;

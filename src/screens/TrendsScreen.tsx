@@ -10,7 +10,7 @@ import { DEFAULT_TREND_DAYS } from '@/models/trend';
 import type { ServiceContext } from '@/services/context';
 import { loadTrends } from '@/services/trends';
 
-const SKELETON_HEIGHTS = [208, 208, 208];
+const SKELETON_HEIGHTS = [220, 220, 220];
 
 export function TrendsScreen(): ReactElement {
   const [dayCount, setDayCount] = useState(DEFAULT_TREND_DAYS);

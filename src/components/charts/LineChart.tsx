@@ -40,7 +40,6 @@ interface LineChartProps extends LineChartAxes {
 const DEFAULT_HEIGHT = 180;
 const MARKER_RADIUS = 4.5;
 const HIGHLIGHT_RADIUS = 3.5;
-const OVERLAID_OPACITY = 0.65;
 const NO_BANDS: readonly ChartBand[] = [];
 
 export function LineChart({
@@ -93,7 +92,7 @@ export function LineChart({
           scales={scales}
           maxGapX={maxGapX}
           color={tone}
-          opacity={overlayPoints?.length ? OVERLAID_OPACITY : 1}
+          isMuted={Boolean(overlayPoints?.length)}
           testID={testID}
         />
         {overlayPoints && (

@@ -16,13 +16,13 @@ interface LineSeriesProps {
   scales: ChartScales;
   maxGapX: number;
   color: ColorName;
-  opacity?: number;
+  /** Thins and fades the line, so that another one stands out over it. */
+  isMuted?: boolean;
   testID?: string;
 }
 
-/** Above this many points a full-width stroke merges neighbours on a small phone. */
-const DENSE_POINT_COUNT = 75;
-const DENSE_STROKE_WIDTH = 1.25;
+const MUTED_STYLE = { opacity: 0.7, strokeWidth: 1.25 };
+const FULL_STYLE = { opacity: 1, strokeWidth: sizes.stroke };
 const DOT_RADIUS = 2.5;
 
 /** A line that breaks at gaps, with a dot for each point that has no neighbour. */
@@ -31,9 +31,10 @@ export const LineSeries = memo(function LineSeries({
   scales,
   maxGapX,
   color,
-  opacity,
+  isMuted = false,
   testID,
 }: LineSeriesProps): ReactElement {
+  const { opacity, strokeWidth } = isMuted ? MUTED_STYLE : FULL_STYLE;
   const segments = splitAtGaps(points, maxGapX);
   const isolatedPoints = segments.filter((segment) => segment.length === 1).flat();
   return (
@@ -43,7 +44,7 @@ export const LineSeries = memo(function LineSeries({
         d={buildLinePath(segments, scales)}
         fill="none"
         stroke={colors[color]}
-        strokeWidth={points.length > DENSE_POINT_COUNT ? DENSE_STROKE_WIDTH : sizes.stroke}
+        strokeWidth={strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

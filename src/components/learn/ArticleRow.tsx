@@ -16,7 +16,8 @@ export function ArticleRow({ articleId }: { articleId: ArticleId }): ReactElemen
     <ListRow
       icon={ARTICLE_ICONS[articleId]}
       title={article.title}
-      subtitle={`${article.summary} ${readingMin}\u00A0min\u00A0read`}
+      subtitle={`${article.summary}\n${readingMin} min read`}
+      accessibilityLabel={`${article.title}. ${article.summary} ${readingMin} min read`}
       onPress={() => navigation.navigate('Article', { articleId })}
     />
   );

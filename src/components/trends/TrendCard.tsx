@@ -11,9 +11,9 @@ import { TrendFigure } from './TrendFigure';
 import { METRIC_DEFINITIONS } from './metricDefinitions';
 import { describeSeries, describeStanding } from './trendText';
 
-const CHART_HEIGHT = 116;
+const CHART_HEIGHT = 128;
 /** From this range on, daily values are too dense to show a direction without their average. */
-export const MIN_AVERAGED_DAYS = 90;
+export const MIN_AVERAGED_DAYS = 60;
 
 function LatestValue({ series, day }: { series: TrendSeries; day: RecordedDay }): ReactElement {
   const standing = describeStanding(series.metric, day);
@@ -59,7 +59,8 @@ export function TrendCard({ series }: { series: TrendSeries }): ReactElement {
               <TrendChart
                 series={series}
                 height={CHART_HEIGHT}
-                hasMovingAverage={days.length >= MIN_AVERAGED_DAYS}
+                // ACWR is already a ratio of averages.
+                hasMovingAverage={days.length >= MIN_AVERAGED_DAYS && metric !== 'acwr'}
                 hasRangeTicks
               />
             </View>

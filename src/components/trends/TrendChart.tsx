@@ -51,7 +51,11 @@ export function TrendChart({
         const date = fromDayNumber(Math.round(dayNumber));
         return date === range.to ? 'Today' : formatDate(date, 'dayMonth');
       }}
-      formatY={(value) => formatNumber(value, tickDigits)}
+      formatY={(value) =>
+        metric === 'sleep' && !rangeTicks
+          ? `${formatNumber(value, 1, 0)} h`
+          : formatNumber(value, tickDigits)
+      }
       height={height}
       scrubbing={scrubbing}
       accessibilityLabel={describeSeries(series)}

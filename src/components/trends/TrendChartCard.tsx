@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { Card, CardHeader, Divider, Row, Stack, Text } from '@/components/ui';
+import { Card, CardHeader, Divider, Stack, Text } from '@/components/ui';
 import { hasSourceChange, MOVING_AVERAGE_DAYS } from '@/domain/trends/trendSeries';
 import type { LocalDate } from '@/models/time';
 import type { RecordedDay, TrendSeries } from '@/models/trend';
 import { formatRelativeDate } from '@/utils/format';
 
 import { ChartLegend } from './ChartLegend';
+import { ReadoutRow } from './ReadoutRow';
 import { TrendChart } from './TrendChart';
 import { TrendFigure } from './TrendFigure';
 import { describeDay, describeStanding, formatTrendRange, formatTrendValue } from './trendText';
@@ -17,17 +18,6 @@ interface TrendChartCardProps {
 }
 
 const CHART_HEIGHT = 210;
-
-function ReadoutRow({ label, value }: { label: string; value: string | null }): ReactElement {
-  return (
-    <Row justify="space-between" isWrapping accessible>
-      <Text>{label}</Text>
-      <Text variant="label" color={value ? 'text' : 'textSecondary'} isTabular>
-        {value ?? 'Not enough days'}
-      </Text>
-    </Row>
-  );
-}
 
 /** The chart with a readout of the scrubbed day, or else of `latestDay`. */
 export function TrendChartCard({ series, latestDay }: TrendChartCardProps): ReactElement {

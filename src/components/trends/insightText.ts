@@ -32,7 +32,7 @@ export function describeInsight({
       factor === 'training'
         ? { strained: `Load of ${formatNumber(limits.strained)} or more`, rested: 'Rest day' }
         : {
-            strained: `Under ${formatDuration(limits.strained)}`,
+            strained: `${formatDuration(limits.strained)} or less`,
             rested: `${formatDuration(limits.rested)} or more`,
           },
   };

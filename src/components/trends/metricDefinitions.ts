@@ -81,7 +81,6 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
   },
   load: {
     title: 'Training load',
-    unit: 'load',
     articleId: 'load',
     minYSpan: 300,
     tones: {},

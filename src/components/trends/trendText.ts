@@ -87,12 +87,13 @@ export function describeSeries({ metric, range, days, recordedDays }: TrendSerie
 /** Says in plain words what the value of `day` means. */
 export function explainDay(metric: TrendMetric, day: RecordedDay, today: LocalDate): string {
   const standing = getStanding(metric, day);
+  const { title, meanings } = METRIC_DEFINITIONS[metric];
   const isRecent = ['today', 'yesterday'].includes(formatRelativeDate(day.date, today));
   const dateText = `${isRecent ? '' : 'on '}${formatRelativeDate(day.date, today)}`;
   if (standing === 'restDay')
     return `You rested ${dateText}. Rest days count as zero, so the average shows your overall workload.`;
-  const opening = `Your latest value is ${formatTrendValue(metric, day.value)}, ${dateText}.`;
+  const opening = `${title} was ${formatTrendValue(metric, day.value)} ${dateText}.`;
   if (standing === 'calibrating')
     return `${opening} Tonus needs ${MIN_BASELINE_DAYS} earlier days to know what is usual for you, and has ${day.baselineDayCount}.`;
-  return `${opening} ${METRIC_DEFINITIONS[metric].meanings[standing]}`;
+  return `${opening} ${meanings[standing]}`;
 }

@@ -6,7 +6,7 @@ import { SOURCES } from './sources';
 
 export const ACWR_ARTICLE: Article = {
   title: 'ACWR and its limits',
-  summary: 'This week’s load against your usual week.',
+  summary: 'This week against your usual week.',
   sections: [
     {
       heading: 'A ratio of two loads',

@@ -5,7 +5,7 @@ import { SOURCES } from './sources';
 
 export const DOMS_ARTICLE: Article = {
   title: 'Soreness and DOMS',
-  summary: 'Why you ache two days later, and what to tell Tonus.',
+  summary: 'Why you ache two days later.',
   sections: [
     {
       heading: 'It arrives late',

@@ -6,7 +6,7 @@ import { SOURCES } from './sources';
 
 export const HRV_ARTICLE: Article = {
   title: 'Heart rate variability',
-  summary: 'What HRV can tell a lifter, and what it can’t.',
+  summary: 'What it can and can’t tell a lifter.',
   sections: [
     {
       heading: 'The gaps between beats',

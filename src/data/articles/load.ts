@@ -11,7 +11,7 @@ const EXAMPLE_SESSIONS = [
 
 export const LOAD_ARTICLE: Article = {
   title: 'Load and session RPE',
-  summary: 'One number for how long and how hard you trained.',
+  summary: 'How long times how hard.',
   sections: [
     {
       heading: 'Minutes times effort',

@@ -15,7 +15,7 @@ const { familiar, trained } = FAMILIARITY_MIN_SESSIONS;
 
 export const RECOVERY_ARTICLE: Article = {
   title: 'Muscle recovery',
-  summary: 'How fatigue fades, and why familiarity speeds it up.',
+  summary: 'How fatigue builds and fades.',
   sections: [
     {
       heading: 'Load becomes fatigue',

@@ -8,7 +8,7 @@ const EXAMPLE = { meanBpm: 54, sdBpm: 2 };
 
 export const RHR_ARTICLE: Article = {
   title: 'Resting heart rate',
-  summary: 'Why a couple of beats can move your score.',
+  summary: 'Why a couple of beats matter.',
   sections: [
     {
       heading: 'One number a day',

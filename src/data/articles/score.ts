@@ -16,7 +16,7 @@ import { SOURCES } from './sources';
 
 export const SCORE_ARTICLE: Article = {
   title: 'How your score works',
-  summary: `Why ${NORMAL_SCORE} is a normal day, and what moves it.`,
+  summary: `Why ${NORMAL_SCORE} is a normal day.`,
   sections: [
     {
       heading: `Every morning starts at ${NORMAL_SCORE}`,

@@ -7,7 +7,7 @@ const TARGET_HOURS = SLEEP_TERM.targetMin / 60;
 
 export const SLEEP_ARTICLE: Article = {
   title: 'Sleep and training',
-  summary: 'What a short night costs, and when to stop training.',
+  summary: 'What a short night costs you.',
   sections: [
     {
       heading: 'How much you need',

@@ -5,7 +5,7 @@ import { SOURCES } from './sources';
 
 export const WATCH_ARTICLE: Article = {
   title: 'Good data from your watch',
-  summary: 'Four habits that make your score worth reading.',
+  summary: 'Four habits for reliable readings.',
   sections: [
     {
       heading: 'Wear it to bed',

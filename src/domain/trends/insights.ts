@@ -32,16 +32,15 @@ function listOutcomes(mornings: readonly ReadinessDay[], outcome: Insight['outco
     );
 }
 
-/** Returns the value that `share` of `values` lie below, or 0 when `values` is empty. */
-function findQuantile(values: readonly number[], share: number): number {
-  return [...values].sort((left, right) => left - right)[Math.floor(share * values.length)] ?? 0;
+function sortAscending(values: readonly number[]): number[] {
+  return [...values].sort((left, right) => left - right);
 }
 
 /** A hard day has at least the median load of the training days. */
 function compareTraining(history: TrendHistory): Comparison {
   const loads = history.days.map((day) => getDayLoad(history, day));
   const trainingLoads = loads.filter((load): load is number => load !== null && load > 0);
-  const hardLoad = findQuantile(trainingLoads, 1 / 2);
+  const hardLoad = sortAscending(trainingLoads)[Math.floor(trainingLoads.length / 2)] ?? 0;
   function listMorningsAfter(isMatch: (load: number) => boolean): ReadinessDay[] {
     return history.days.filter((_, index) => {
       const previousLoad = loads[index - 1] ?? null;
@@ -58,13 +57,15 @@ function compareTraining(history: TrendHistory): Comparison {
 
 /** Short and long are the user's own lowest and highest thirds. */
 function compareSleep({ days }: TrendHistory): Comparison {
-  const durationsMin = days.flatMap((day) => day.sleep.value ?? []);
-  const shortMin = findQuantile(durationsMin, 1 / 3);
-  const longMin = findQuantile(durationsMin, 2 / 3);
+  const durationsMin = sortAscending(days.flatMap((day) => day.sleep.value ?? []));
+  const thirdCount = Math.floor(durationsMin.length / 3);
+  const shortMin = durationsMin[thirdCount - 1] ?? 0;
+  // Entered hours often tie across both thirds, and no night may be in both groups.
+  const longMin = durationsMin.slice(-thirdCount).find((value) => value > shortMin) ?? Infinity;
   return {
     factor: 'sleep',
     limits: { strained: shortMin, rested: longMin },
-    strainedMornings: days.filter(({ sleep }) => sleep.value !== null && sleep.value < shortMin),
+    strainedMornings: days.filter(({ sleep }) => sleep.value !== null && sleep.value <= shortMin),
     restedMornings: days.filter(({ sleep }) => sleep.value !== null && sleep.value >= longMin),
   };
 }
