@@ -51,26 +51,5 @@ export const gluestackConfig = createConfig({
         padding: '$xl',
       },
     },
-    AlertDialogBackdrop: {
-      theme: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        bottom: 0,
-        left: 0,
-        backgroundColor: '$backdrop',
-      },
-    },
-    AlertDialogContent: {
-      theme: {
-        width: '100%',
-        maxWidth: sizes.maxContentWidth,
-        maxHeight: '90%',
-        backgroundColor: '$card',
-        borderColor: '$outline',
-        borderWidth: sizes.hairline,
-        borderRadius: '$card',
-      },
-    },
   },
 });

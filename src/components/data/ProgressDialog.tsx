@@ -1,8 +1,7 @@
-import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ProgressBar, Stack, Text, useBackHandler } from '@/components/ui';
+import { Dialog, ProgressBar, Stack, Text, useBackHandler } from '@/components/ui';
 import type { TaskProgress } from '@/hooks/useLongAction';
 import { spacing } from '@/theme/tokens';
 
@@ -17,20 +16,17 @@ export function ProgressDialog({
   useBackHandler(ignoreBack, progress !== null);
   if (!progress) return null;
   return (
-    <AlertDialog isOpen>
-      <AlertDialogBackdrop />
-      <AlertDialogContent aria-label={progress.title}>
-        <Stack gap="lg" style={styles.content}>
-          <Stack gap="xs">
-            <Text variant="cardTitle" role="heading">
-              {progress.title}
-            </Text>
-            <Text>Keep Tonus open until this finishes.</Text>
-          </Stack>
-          <ProgressBar share={progress.share} accessibilityLabel={progress.title} />
+    <Dialog accessibilityLabel={progress.title}>
+      <Stack gap="lg" style={styles.content}>
+        <Stack gap="xs">
+          <Text variant="cardTitle" role="heading">
+            {progress.title}
+          </Text>
+          <Text>Keep Tonus open until this finishes.</Text>
         </Stack>
-      </AlertDialogContent>
-    </AlertDialog>
+        <ProgressBar share={progress.share} accessibilityLabel={progress.title} />
+      </Stack>
+    </Dialog>
   );
 }
 

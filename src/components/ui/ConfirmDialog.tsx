@@ -1,10 +1,10 @@
-import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -36,34 +36,26 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   if (!isOpen) return null;
   return (
-    <AlertDialog isOpen onClose={isBusy ? undefined : onCancel}>
-      <AlertDialogBackdrop />
-      <AlertDialogContent aria-label={title}>
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <Stack gap="sm">
-            <Text variant="cardTitle" role="heading">
-              {title}
-            </Text>
-            <Text>{message}</Text>
-          </Stack>
-          {children}
-          <Stack gap="sm">
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel}
-              variant="secondary"
-              isDisabled={isBusy}
-              onPress={onCancel}
-            />
-          </Stack>
-        </ScrollView>
-      </AlertDialogContent>
-    </AlertDialog>
+    <Dialog accessibilityLabel={title} onClose={isBusy ? undefined : onCancel}>
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <Stack gap="sm">
+          <Text variant="cardTitle" role="heading">
+            {title}
+          </Text>
+          <Text>{message}</Text>
+        </Stack>
+        {children}
+        <Stack gap="sm">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
+        </Stack>
+      </ScrollView>
+    </Dialog>
   );
 }
 

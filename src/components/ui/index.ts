@@ -6,6 +6,7 @@ export { Card, CardHeader, Divider, ListCard } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { EffortScale } from './EffortScale';
+export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Figure } from './Figure';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
