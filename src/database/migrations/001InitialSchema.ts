@@ -75,6 +75,7 @@ CREATE TABLE top_sets (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX top_sets_by_exercise ON top_sets (exerciseId, sessionStart, e1rm);
 CREATE INDEX top_sets_records ON top_sets (exerciseId, sessionStart, e1rm) WHERE isPR = 1;
+CREATE INDEX top_sets_without_e1rm ON top_sets (exerciseId, weightKg, reps, sessionStart DESC) WHERE e1rm IS NULL;
 
 CREATE TABLE custom_exercises (
   id TEXT PRIMARY KEY,
