@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import { IconButton } from './Button';
 import { Figure } from './Figure';
@@ -80,5 +80,13 @@ const styles = StyleSheet.create({
   },
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.red },
-  value: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  value: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Extends behind the buttons' blank margins, so that two steppers fit side by side.
+    marginHorizontal: -spacing.md,
+    zIndex: -1,
+  },
 });

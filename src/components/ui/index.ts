@@ -11,6 +11,7 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { Figure } from './Figure';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
 export { Icon, IconTile, type IconName } from './Icon';
+export { Keypad } from './Keypad';
 export { ListRow } from './ListRow';
 export { ProgressBar } from './ProgressBar';
 export { RatingScale } from './RatingScale';
