@@ -5,7 +5,7 @@ import { DataView } from '@/components/common/DataView';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Button, Screen, Text } from '@/components/ui';
 import { decideToday } from '@/domain/coaching/decision';
-import { createInitialInput, createSimulationTemplate } from '@/domain/coaching/simulatorInput';
+import { createInitialInput } from '@/domain/coaching/simulatorInput';
 import { useScreenData } from '@/hooks/useScreenData';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
 import type { SimulatedSession } from '@/models/coaching';
@@ -26,9 +26,7 @@ export function SimulatorScreen({ navigation }: ScreenProps<'Simulator'>): React
     <>
       <Button
         label="Log this session"
-        onPress={() =>
-          navigation.navigate('LogSession', { template: createSimulationTemplate(input) })
-        }
+        onPress={() => navigation.navigate('LogSession', { template: input })}
       />
       <Text variant="detail" align="center">
         Nothing here is saved.

@@ -1,7 +1,9 @@
 import { selectTopSets } from '@/database/topSetRepository';
-import { rankUsualExercises } from '@/domain/coaching/usualExercises';
+import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
+import { rankUsualExercises, selectOptionExercises } from '@/domain/coaching/usualExercises';
 import { isResistanceType } from '@/models/activity';
-import type { UsualExercise } from '@/models/coaching';
+import type { SessionOption, UsualExercise } from '@/models/coaching';
+import type { SessionTemplate } from '@/models/session';
 import type { TodaySnapshot } from '@/models/today';
 
 import type { ServiceContext } from './context';
@@ -29,4 +31,13 @@ export async function loadGuidance(context: ServiceContext): Promise<GuidanceDat
     return rankUsualExercises(topSets, sessions, await readExerciseIndex(sql));
   });
   return { snapshot, usualExercises };
+}
+
+/** Returns the log form's values for `option`, with the user's usual exercises. */
+export async function loadOptionTemplate(
+  context: ServiceContext,
+  option: SessionOption,
+): Promise<SessionTemplate> {
+  const { snapshot, usualExercises } = await loadGuidance(context);
+  return createOptionTemplate(option, selectOptionExercises(snapshot, option, usualExercises));
 }

@@ -8,8 +8,10 @@ import { decideToday, isTrainingDecision } from '@/domain/coaching/decision';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
+import type { SessionOption } from '@/models/coaching';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
+import { loadOptionTemplate } from '@/services/guidance';
 import { chooseDayForToday } from '@/services/split';
 
 function BriefingButton({
@@ -26,9 +28,14 @@ function BriefingButton({
     showToast(`Today is now ${day.name}`);
   }, 'Today’s plan couldn’t be changed.');
 
+  const logOption = useAction(async (option: SessionOption) => {
+    navigation.navigate('LogSession', { template: await loadOptionTemplate(context, option) });
+  }, 'Your usual exercises couldn’t be read.');
+
   function handlePress(): void {
     if (action.kind === 'swap') void swap.run(action.day);
-    else if (action.kind === 'log')
+    else if (action.kind === 'logOption') void logOption.run(action.option);
+    else if (action.kind === 'logDay')
       navigation.navigate('LogSession', { template: action.template });
     else navigation.navigate('Tabs', { screen: 'Muscles' });
   }

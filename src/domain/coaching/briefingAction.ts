@@ -1,13 +1,14 @@
+import type { SessionOption } from '@/models/coaching';
 import type { SessionTemplate } from '@/models/session';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
 
 import { isTrainingDecision, type Decision } from './decision';
-import { createOptionTemplate } from './optionTemplate';
 import { listSessionOptions } from './sessionOptions';
 
 export type BriefingAction = { label: string } & (
-  | { kind: 'log'; template: SessionTemplate }
+  | { kind: 'logDay'; template: SessionTemplate }
+  | { kind: 'logOption'; option: SessionOption }
   | { kind: 'swap'; day: SplitDay }
   | { kind: 'showMuscles' }
 );
@@ -28,8 +29,8 @@ export function getBriefingAction(
   const label = `Log ${day?.name ?? option.title.toLowerCase()}`;
   // The form fills a whole split day from last time, which would bring a flagged muscle back.
   if (!day || option.muscles.length < day.muscles.length)
-    return { kind: 'log', label, template: createOptionTemplate(option) };
+    return { kind: 'logOption', label, option };
   const effort =
     decision.kind === 'lighter' ? { rpe: option.maxRpe, durationMin: option.durationMin } : {};
-  return { kind: 'log', label, template: { splitDayId: day.id, ...effort } };
+  return { kind: 'logDay', label, template: { splitDayId: day.id, ...effort } };
 }

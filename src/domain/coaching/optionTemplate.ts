@@ -7,9 +7,9 @@ import type { SessionTemplate } from '@/models/session';
 /** Sets every field that the log form would otherwise fill from the planned day. */
 export function createOptionTemplate(
   option: SessionOption,
-  exercises: readonly UsualExercise[] = [],
+  exercises: readonly UsualExercise[],
 ): SessionTemplate {
-  const { activityType, sport, splitDayId, durationMin, maxRpe, title } = option;
+  const { activityType, sport, splitDayId, durationMin, maxRpe } = option;
   const defaults = combineExerciseDefaults(exercises.map(({ exercise }) => exercise));
   const optionRoles = isResistanceType(activityType)
     ? createMuscleRoles(option.muscles)
@@ -20,7 +20,6 @@ export function createOptionTemplate(
     sport,
     splitDayId,
     durationMin,
-    name: splitDayId === null ? '' : title,
     rpe: maxRpe,
     muscles: { ...defaults.muscles, ...optionRoles },
     topSets: exercises.flatMap(({ latestSets }) => latestSets),

@@ -66,7 +66,7 @@ export function buildRestBriefing(
   decision: RestDecision,
   wakingDay: WakingDay,
 ): Briefing {
-  const dayName = snapshot.plan.day?.name ?? 'Your next session';
+  const dayName = snapshot.plan.day?.name ?? 'your next session';
   switch (decision.kind) {
     case 'sick':
       return {
@@ -74,7 +74,7 @@ export function buildRestBriefing(
         sentences: [
           'You checked in as sick, so skip training whatever the score says.',
           'Sleep and fluids come first, and sick days stay out of your baseline.',
-          `${dayName} will be waiting when you’re well.`,
+          `${capitalizeText(dayName)} will be waiting when you’re well.`,
         ],
       };
     case 'protectSleep':
@@ -84,8 +84,8 @@ export function buildRestBriefing(
           describeScoreReason(snapshot),
           `Readiness is ${getCoachingScore(snapshot)} and ${describeBedtime(wakingDay, snapshot.now)}, so wind down now.`,
           findCompletedSession(snapshot, wakingDay)
-            ? `Today’s training is done, and ${dayName} is next.`
-            : `${dayName} can wait until you’ve slept.`,
+            ? `Today’s training is done, and next up is ${dayName}.`
+            : `${capitalizeText(dayName)} can wait until you’ve slept.`,
         ],
       };
     case 'done':

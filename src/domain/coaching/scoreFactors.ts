@@ -15,19 +15,25 @@ export interface ScoreFactor {
   clause: string;
 }
 
+/** Each wording says whether the change is good, since a low heart rate is and a low HRV is not. */
+const SIGNAL_WORDING = {
+  hrv: { unit: 'ms', positive: 'up', negative: 'down', neutral: 'near your usual' },
+  rhr: { unit: 'bpm', positive: 'nicely low', negative: 'raised', neutral: 'steady' },
+} as const;
+
 function describeReading(
   subject: string,
-  unit: string,
-  { value, baseline }: Pick<SignalReading, 'value' | 'baseline'>,
+  key: keyof typeof SIGNAL_WORDING,
+  { value, baseline }: SignalReading,
   points: number,
 ): string | null {
   if (value === null || !baseline) return null;
+  const { unit, positive, negative, neutral } = SIGNAL_WORDING[key];
   if (Math.abs(points) < NOTABLE_POINTS)
-    return `${subject} near your usual at ${formatNumber(value)} ${unit}`;
+    return `${subject} ${neutral} at ${formatNumber(value)} ${unit}`;
   // A steady signal can move the score by less than one whole unit.
   const digits = Math.round(value) === Math.round(baseline.mean) ? 1 : 0;
-  const direction = value > baseline.mean ? 'up' : 'down';
-  return `${subject} ${direction} at ${formatNumber(value, digits)} ${unit} (usual ${formatNumber(baseline.mean, digits)})`;
+  return `${subject} ${points > 0 ? positive : negative} at ${formatNumber(value, digits)} ${unit} (usual ${formatNumber(baseline.mean, digits)})`;
 }
 
 function describeSleep(sleepMin: number | null, points: number): string | null {
@@ -60,13 +66,13 @@ export function listScoreFactors(snapshot: TodaySnapshot, readiness: Readiness):
   const rhrSubject =
     rhr.value === null ? 'yesterday’s resting heart rate was' : 'resting heart rate is';
   const clauses = [
-    ['hrv', describeReading('HRV is', 'ms', hrv, components.hrv)],
+    ['hrv', describeReading('HRV is', 'hrv', hrv, components.hrv)],
     ['sleep', describeSleep(sleep.value, components.sleep)],
     [
       'rhr',
       describeReading(
         rhrSubject,
-        'bpm',
+        'rhr',
         { ...rhr, value: rhr.value ?? yesterdayRhr },
         components.rhr,
       ),

@@ -3,7 +3,7 @@ import { ESTIMATED_RPE } from '@/domain/training/sessionLoad';
 import { isRestorativeType, type ActivityType } from '@/models/activity';
 import type { SimulatedSession } from '@/models/coaching';
 import { createMuscleRoles, listMuscles } from '@/models/muscle';
-import { SESSION_LIMITS, type SessionTemplate } from '@/models/session';
+import { SESSION_LIMITS } from '@/models/session';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
 import { clampNumber } from '@/utils/math';
@@ -101,9 +101,4 @@ export function describeConflict(
   return input.rpe > decision.maxRpe
     ? `That’s above today’s limit of RPE ${decision.maxRpe}.`
     : null;
-}
-
-/** Without a split day the form must not fill in the planned day's exercises. */
-export function createSimulationTemplate(input: SimulatedSession): SessionTemplate {
-  return input.splitDayId === null ? { ...input, name: '', topSets: [] } : input;
 }

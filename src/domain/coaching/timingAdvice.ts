@@ -46,7 +46,7 @@ export function describeTiming(snapshot: TodaySnapshot, schedule: SleepSchedule)
   const { now, day } = snapshot;
   const wakingDay = getWakingDay(now, schedule);
   if (wakingDay.phase === 'pastBedtime')
-    return `It’s past your bedtime, so it’s better left until you’ve slept.`;
+    return `As ${describeBedtime(wakingDay, now)}, turning in is the better choice.`;
   if (wakingDay.phase === 'late') return `Keep it short, as ${describeBedtime(wakingDay, now)}.`;
 
   const routine = findRoutine(snapshot, wakingDay);

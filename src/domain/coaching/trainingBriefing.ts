@@ -15,10 +15,14 @@ import { getWakingDay, type WakingDay } from './wakingDay';
 const GOOD_SCORE = 60;
 const PEAK_SCORE = 85;
 
+function wasLowYesterday({ previousDays }: TodaySnapshot): boolean {
+  return previousDays.at(-1)?.readiness?.band === 'low';
+}
+
 function describeLimit({ state, isFlagged }: MuscleLimit, now: number): string {
   if (isFlagged) return `You marked your ${formatMuscleName(state.muscle)} as sore or injured`;
   const readyTime = state.readyAt === null ? '' : ` (ready ${formatDayPart(state.readyAt, now)})`;
-  return `${capitalizeText(formatMuscleSubject(state.muscle))} only ${state.recoveryPct}% recovered${readyTime}`;
+  return `${capitalizeText(formatMuscleSubject(state.muscle))} ${state.recoveryPct}% recovered${readyTime}`;
 }
 
 function getPlannedHeadline(
@@ -27,11 +31,10 @@ function getPlannedHeadline(
   dayName: string,
 ): string {
   const score = getCoachingScore(snapshot);
-  const wasLowYesterday = snapshot.previousDays.at(-1)?.readiness?.band === 'low';
   if (findOngoingBreakDays(snapshot) !== null) return `Ease back in with ${dayName}`;
   if (kind === 'push')
     return score >= PEAK_SCORE ? `In top shape for ${dayName}` : `A strong day for ${dayName}`;
-  if (wasLowYesterday) return `Back on track for ${dayName}`;
+  if (wasLowYesterday(snapshot)) return `Back on track for ${dayName}`;
   return score >= GOOD_SCORE
     ? `A good day for ${dayName}`
     : `${capitalizeText(dayName)}, as planned`;
@@ -49,7 +52,8 @@ function getHeadline(
     case 'restMuscle':
       return `Rest your ${formatMuscleName(decision.limit.state.muscle)} today`;
     case 'lighter':
-      if (wakingDay.phase === 'pastBedtime') return `Sleep first, ${dayName} can wait`;
+      if (wakingDay.phase === 'pastBedtime')
+        return `${capitalizeText(dayName)} can wait until you’ve slept`;
       return decision.cause === 'muscle' ? `Go easy on ${dayName}` : `Keep ${dayName} light`;
     default:
       return getPlannedHeadline(snapshot, decision.kind, dayName);
@@ -73,6 +77,13 @@ function describePlannedEffort(
   return `Today’s muscles are ${recovery} recovered, so ${instruction}.`;
 }
 
+function describeLowScore(snapshot: TodaySnapshot): string {
+  const score = getCoachingScore(snapshot);
+  return wasLowYesterday(snapshot)
+    ? `At ${score} this is your second low day running, so`
+    : `One low score of ${score} is no reason to skip, but`;
+}
+
 /** Returns one sentence on what to train and how hard. */
 function describeEffort(snapshot: TodaySnapshot, decision: TrainingDecision): string {
   const { now } = snapshot;
@@ -91,9 +102,9 @@ function describeEffort(snapshot: TodaySnapshot, decision: TrainingDecision): st
     case 'lighter':
       if (decision.cause === 'muscle')
         return `${describeLimit(decision.limit, now)}, so ${decision.limit.isFlagged ? 'leave that work out' : 'take some weight off'} and stop at RPE ${maxRpe}.`;
-      return decision.cause === 'bedtime'
-        ? `Hard training this late can cost you sleep, so stop at RPE ${maxRpe}.`
-        : `A score of ${getCoachingScore(snapshot)} calls for less, not for rest: take some weight off and stop at RPE ${maxRpe}.`;
+      if (decision.cause === 'bedtime')
+        return `If you train this late, stop at RPE ${maxRpe} so that it doesn’t cost you sleep.`;
+      return `${describeLowScore(snapshot)} take some weight off and stop at RPE ${maxRpe}.`;
     default:
       return describePlannedEffort(snapshot, decision);
   }
