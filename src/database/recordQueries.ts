@@ -75,11 +75,12 @@ export async function selectBestSets(
   if (exerciseIds.length === 0) return [];
   const { filter, order } = SET_RANKINGS[ranking];
   // The best e1RM is the latest stored PR, which already applies the rounding rule for ties.
-  const candidateFilter = ranking === 'e1rm' ? 'isPR = 1' : filter;
+  const [indexName, candidateFilter] =
+    ranking === 'e1rm' ? ['top_sets_records', 'isPR = 1'] : ['top_sets_without_e1rm', filter];
   return sql.getAllAsync<DatedSet>(
     `SELECT ${DATED_SET_COLUMNS} FROM json_each(?) AS requested
      CROSS JOIN top_sets AS entry ON (entry.sessionId, entry.position) = (
-       SELECT sessionId, position FROM top_sets
+       SELECT sessionId, position FROM top_sets INDEXED BY ${indexName}
        WHERE exerciseId = requested.value AND ${candidateFilter} ORDER BY ${order} LIMIT 1)
      ${SESSION_JOIN}`,
     [JSON.stringify(exerciseIds)],

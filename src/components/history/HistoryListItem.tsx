@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SectionHeading } from '@/components/common/ListSection';
 import { ExerciseBestRow } from '@/components/records/ExerciseBestRow';
 import { Divider } from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
-import { SectionHeading } from './ListSection';
 import { SessionRow } from './SessionRow';
 import type { ListItem } from './listItems';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { Banner, Card, CardHeader, Text } from '@/components/ui';
 import { isMissingMuscles } from '@/domain/history/missingMuscles';
 import type { SessionDetail } from '@/models/history';
 
 import { DeleteSessionButton } from './DeleteSessionButton';
-import { ListSection } from './ListSection';
 import { LoggedExerciseRow } from './LoggedExerciseRow';
 import { SessionFacts } from './SessionFacts';
 import { SessionOverviewCard } from './SessionOverviewCard';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListSection } from '@/components/common/ListSection';
 import { Stack, Text } from '@/components/ui';
 import { ACTIVITY_LABELS } from '@/models/activity';
 import { EQUIPMENT_LABELS, PATTERN_LABELS } from '@/models/exercise';
@@ -9,7 +10,6 @@ import type { Session } from '@/models/session';
 import { SPORT_DEFINITIONS } from '@/models/sport';
 import { spacing } from '@/theme/tokens';
 
-import { ListSection } from './ListSection';
 import { describeOrigin } from './sessionText';
 
 function listFacts(session: Session): [label: string, values: string[]][] {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { FigureRow } from '@/components/common/FigureRow';
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { RECORD_LABELS, RecordBadge } from '@/components/records/RecordBadge';
 import { Badge } from '@/components/ui';
@@ -10,8 +11,6 @@ import type { SessionListItem } from '@/models/history';
 import type { LocalDate } from '@/models/time';
 import { capitalizeText, formatNumber, formatRelativeDate } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
-
-import { FigureRow } from './FigureRow';
 
 const ADD_MUSCLES_LABEL = 'Add muscles';
 
@@ -39,7 +38,7 @@ export function SessionRow({ session }: { session: SessionListItem }): ReactElem
     <FigureRow
       icon={getSessionIcon(session)}
       title={session.name}
-      subtitle={facts.join(' · ')}
+      facts={facts}
       value={load}
       unit="load"
       accessibilityLabel={labelParts.join(', ')}

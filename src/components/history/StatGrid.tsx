@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Figure, Row, Stack, Text, useIsCompact } from '@/components/ui';
+import { Figure, Stack, Text, useIsCompact } from '@/components/ui';
 import { spacing } from '@/theme/tokens';
 
 export interface Stat {
@@ -22,13 +22,7 @@ const COMPACT_COLUMN_COUNT = 2;
 export function StatGrid({ stats, columnCount }: StatGridProps): ReactElement {
   const gridColumnCount = useIsCompact() ? COMPACT_COLUMN_COUNT : columnCount;
   return (
-    <Row
-      isWrapping
-      gap="none"
-      align="flex-start"
-      justify={gridColumnCount ? 'flex-start' : 'space-between'}
-      style={styles.grid}
-    >
+    <View style={[styles.grid, !gridColumnCount && styles.spread]}>
       {stats.map(({ label, value, unit }) => (
         <Stack
           key={label}
@@ -40,10 +34,11 @@ export function StatGrid({ stats, columnCount }: StatGridProps): ReactElement {
           <Text variant="detail">{label}</Text>
         </Stack>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  spread: { justifyContent: 'space-between' },
 });

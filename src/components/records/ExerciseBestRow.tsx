@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { FigureRow } from '@/components/history/FigureRow';
+import { FigureRow } from '@/components/common/FigureRow';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { ExerciseBest } from '@/models/records';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -22,7 +22,7 @@ export function ExerciseBestRow({ best }: { best: ExerciseBest }): ReactElement 
       icon={metric === 'e1rm' ? 'trophy' : 'medal-outline'}
       tone={metric === 'e1rm' ? 'amber' : 'accent'}
       title={exercise.name}
-      subtitle={facts.join(' · ')}
+      facts={facts}
       value={value}
       unit={unit}
       accessibilityLabel={[exercise.name, `${value} ${unit}`, ...facts].join(', ')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ListSection } from '@/components/history/ListSection';
+import { ListSection } from '@/components/common/ListSection';
 import { ListRow } from '@/components/ui';
 import type { ExerciseDetail } from '@/models/records';
 import { useSettingsStore } from '@/stores/settingsStore';

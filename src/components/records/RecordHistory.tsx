@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { FigureRow } from '@/components/history/FigureRow';
-import { ListSection } from '@/components/history/ListSection';
+import { FigureRow } from '@/components/common/FigureRow';
+import { ListSection } from '@/components/common/ListSection';
 import { Badge, Button } from '@/components/ui';
 import type { ExerciseDetail, RecordSet } from '@/models/records';
 import type { LocalDate } from '@/models/time';
@@ -27,7 +27,7 @@ function RecordRow({ record, today }: { record: RecordSet; today: LocalDate }): 
   return (
     <FigureRow
       title={title}
-      subtitle={`${date} · ${RECORD_LABELS[status]}`}
+      facts={[date, RECORD_LABELS[status]]}
       value={value}
       unit={units}
       accessibilityLabel={`${RECORD_LABELS[status]}, ${value} ${units}, ${gain}, ${title}, ${date}`}

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Figure,
   IconTile,
-  Row,
   Stack,
   Text,
   Touchable,
@@ -17,7 +16,8 @@ interface FigureRowProps {
   icon?: IconName;
   tone?: Tone;
   title: string;
-  subtitle: string;
+  /** Shown under the title. A line breaks between two facts, not within one. */
+  facts: readonly string[];
   value: string;
   unit: string;
   accessibilityLabel: string;
@@ -26,12 +26,14 @@ interface FigureRowProps {
   children?: ReactNode;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A pressable list row with badges and a trailing number. */
 export function FigureRow({
   icon,
   tone,
   title,
-  subtitle,
+  facts,
   value,
   unit,
   accessibilityLabel,
@@ -43,13 +45,15 @@ export function FigureRow({
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
       {icon && <IconTile name={icon} tone={tone} />}
       <Stack isFlexible gap="xxs">
-        <Row isWrapping gap="none" style={styles.titleRow}>
+        <View style={styles.titleRow}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {children}
-        </Row>
-        <Text variant="detail">{subtitle}</Text>
+        </View>
+        <Text variant="detail">
+          {facts.map((fact) => fact.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
+        </Text>
       </Stack>
       {isCompact ? (
         <Stack align="flex-end">
@@ -71,6 +75,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.listRow,
     paddingVertical: spacing.md,
   },
-  titleRow: { columnGap: spacing.sm, rowGap: spacing.xxs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
   title: { flexShrink: 1 },
 });
