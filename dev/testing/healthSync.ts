@@ -5,6 +5,7 @@ import { SESSIONS_TABLE } from '@/database/sessionRepository';
 import { selectRows } from '@/database/table';
 import type { SourceWorkout } from '@/models/health';
 import type { SyncRecord } from '@/models/healthSync';
+import type { Session } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { syncHealth } from '@/services/healthSync/syncHealth';
 import { MINUTE_MS } from '@/utils/time';
@@ -32,6 +33,15 @@ export function loadSyncedRows(context: NodeContext) {
     workouts: await selectRows(sql, HEALTH_WORKOUTS_TABLE, 'ORDER BY start, id'),
     sessions: await selectRows(sql, SESSIONS_TABLE, 'ORDER BY start'),
   }));
+}
+
+/** Syncs from a store that holds `workouts`, and returns every session. */
+export async function syncWorkouts(
+  context: NodeContext,
+  ...workouts: SourceWorkout[]
+): Promise<Session[]> {
+  await syncStoreState(context, { workouts });
+  return (await loadSyncedRows(context)).sessions;
 }
 
 /** By default a run without heart rate, energy or zone. */
