@@ -6,6 +6,8 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[.,\s]\d{3})+$/;
 const AMBIGUOUS_WEIGHT = /^1,\d{3}$/;
 const CLOCK_DURATION = /^(?:(\d+):)?(\d+):(\d{2})$/;
 const UNIT_DURATION = /^(?:(\d+) ?h)? ?(?:(\d+) ?m(?:in)?)? ?(?:(\d+) ?s)?$/i;
+const NON_ASCII = /[^ -~]/;
+const FULL_WIDTH_DIGIT = /[\uff10-\uff19]/;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
 
 const UNITS_BY_KEYWORD = new Map<string, WeightUnit>([
@@ -15,23 +17,19 @@ const UNITS_BY_KEYWORD = new Map<string, WeightUnit>([
   ['lbs', 'lb'],
 ]);
 
-// A file repeats a few keywords on every row, and Unicode normalisation is slow on Hermes.
-const PLAIN_KEYWORD = /^[a-z]*$/i;
-
 /** Reduces a column name, month or keyword to lowercase ASCII letters and digits. */
 export function foldKeyword(text: string): string {
-  if (PLAIN_KEYWORD.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/ı/g, 'i')
-    .replace(/[^a-z0-9]/g, '');
+  // This runs on every row, and normalisation crosses into native code on Hermes.
+  const decomposedText = NON_ASCII.test(text) ? text.normalize('NFKD').replace(/ı/g, 'i') : text;
+  return decomposedText.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
 /** Accepts either decimal mark. Returns 0 for an empty cell and null for anything else. */
 export function parseNumber(text: string): number | null {
   if (text === '') return 0;
-  if (!DECIMAL_NUMBER.test(text)) return null;
+  if (!DECIMAL_NUMBER.test(text)) {
+    return FULL_WIDTH_DIGIT.test(text) ? parseNumber(text.normalize('NFKC')) : null;
+  }
   const value = Number(text.replace(',', '.'));
   return Number.isFinite(value) ? value : null;
 }
