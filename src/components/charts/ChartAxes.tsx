@@ -21,6 +21,15 @@ export function getYAxisWidth(labelTexts: readonly string[]): number {
   return CHARACTER_WIDTH * Math.max(MIN_Y_LABEL_LENGTH, ...labelTexts.map((text) => text.length));
 }
 
+/** An end label gives way to a neighbour within its width, such as "Now" near an edge. */
+function isCrowdedEndLabel(labels: readonly AxisLabel[], index: number): boolean {
+  if (index > 0 && index < labels.length - 1) return false;
+  const label = labels[index];
+  const neighbor = labels[index === 0 ? 1 : index - 1];
+  if (!label || !neighbor) return false;
+  return Math.abs(neighbor.offset - label.offset) < label.text.length * CHARACTER_WIDTH;
+}
+
 function AxisText({ text, style }: { text: string; style: TextStyle }): ReactElement {
   return (
     <Text
@@ -47,7 +56,8 @@ export function ChartAxes({ xLabels, yLabels, plotWidth }: ChartAxesProps): Reac
       {yLabels.map(({ text, offset }) => (
         <AxisText key={offset} text={text} style={{ right: 0, top: offset - LABEL_HEIGHT / 2 }} />
       ))}
-      {xLabels.map(({ text, offset }) => {
+      {xLabels.map(({ text, offset }, index) => {
+        if (isCrowdedEndLabel(xLabels, index)) return null;
         const width = text.length * CHARACTER_WIDTH;
         let style: TextStyle = { left: offset - width / 2, textAlign: 'center' };
         if (offset < width / 2) style = { left: 0, textAlign: 'left' };

@@ -58,7 +58,8 @@ export function ChartScrubber({
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={describePoint(currentIndex)}
         accessibilityActions={ADJUST_ACTIONS}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 
@@ -11,11 +12,19 @@ export function ReadoutRow({
   value: string | null;
 }): ReactElement {
   return (
-    <Row justify="space-between" isWrapping accessible>
-      <Text>{label}</Text>
-      <Text variant="label" color={value ? 'text' : 'textSecondary'} isTabular>
-        {value ?? 'Not enough days'}
+    <Row accessible>
+      <Text isFlexible>{label}</Text>
+      <Text
+        variant="label"
+        color={value ? 'text' : 'textSecondary'}
+        align="right"
+        isTabular
+        style={styles.value}
+      >
+        {value ?? 'Too few days'}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ value: { maxWidth: '68%' } });

@@ -29,9 +29,9 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
     tones: { below: 'amber', above: 'green' },
     meanings: {
       below:
-        'That is lower than most of your recent mornings. One such day calls for a lighter session; several in a row call for rest.',
+        'That is lower than most of your recent mornings. A run of such days says more than a single one.',
       within: `That is a typical morning for you. The score is built so that ${NORMAL_SCORE} is a normal day.`,
-      above: 'That is higher than most of your recent mornings: a good day for hard work.',
+      above: 'That is higher than most of your recent mornings.',
     },
     emptyMessage: 'A check-in, a session or a night with your watch on gives a day its score.',
     sourceScreen: 'LogSession',
@@ -45,7 +45,7 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
     meanings: {
       below:
         'That is lower than usual for you, which lowers your score. One low reading is common, so watch whether the average follows.',
-      within: 'That is ordinary day-to-day variation for you, and no reason to change your plan.',
+      within: 'That is within your ordinary day-to-day variation.',
       above: 'That is higher than usual for you, which raises your score.',
     },
     emptyMessage: 'HRV comes from a watch worn overnight. Some watches never share it.',
@@ -72,7 +72,7 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
     tones: { below: 'green', above: 'amber' },
     meanings: {
       below: 'That is lower than usual for you, which raises your score.',
-      within: 'That is ordinary day-to-day variation for you, and no reason to change your plan.',
+      within: 'That is within your ordinary day-to-day variation.',
       above:
         'That is higher than usual for you, which lowers your score. Several high days in a row say more than one.',
     },

@@ -90,11 +90,11 @@ describe('a trend’s detail view', () => {
     await openTrends(buildNights(30, [1]));
     await pressControl(/^HRV, last 30 days/);
 
-    fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /12 Jan: 62 ms/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /12 Jan: 62 ms/ });
   });
 
   it('links to its article', async () => {
