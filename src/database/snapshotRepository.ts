@@ -7,6 +7,7 @@ import {
   type TableRow,
 } from '@/models/snapshot';
 import type { LocalDate } from '@/models/time';
+import { mapToRecord } from '@/utils/collections';
 import { sumValues } from '@/utils/math';
 import { createProgressCounter, type ProgressListener } from '@/utils/progress';
 
@@ -20,6 +21,7 @@ import { SESSIONS_TABLE } from './sessionRepository';
 import { DAY_CHOICES_TABLE, SPLIT_DAYS_TABLE } from './splitRepository';
 import { insertRows, selectRows, type Table } from './table';
 import { TOP_SETS_TABLE } from './topSetRepository';
+import { selectValueArrays } from './valueArrays';
 
 export const TABLES: { [Key in TableKey]: Table<TableRow<Key>> } = {
   splitDays: SPLIT_DAYS_TABLE,
@@ -49,29 +51,58 @@ export async function selectDataSummary(sql: Sql): Promise<DataSummary> {
   return { rowCounts, latestSessionDate };
 }
 
-/** Reads the tables of `keys` whole, each in primary key order. */
-export async function selectSnapshot<Key extends TableKey>(
+/** Reads the tables of `keys` whole, passing `selectPage` the SQL clauses of each page. */
+async function selectPages<Key extends TableKey, Row>(
   sql: Sql,
   keys: readonly Key[],
+  selectPage: (key: Key, clauses: string) => Promise<Row[]>,
   onProgress?: ProgressListener,
-): Promise<Snapshot<Key>> {
+): Promise<Record<Key, Row[]>> {
   const { rowCounts } = await selectDataSummary(sql);
   const addProgress = createProgressCounter(
     sumValues(keys.map((key) => rowCounts[key])),
     onProgress,
   );
-  const snapshot = {} as Snapshot<Key>;
+  const rowsByTable = mapToRecord(keys, (): Row[] => []);
   for (const key of keys) {
-    const clauses = `ORDER BY ${TABLES[key].primaryKey.join(', ')} LIMIT ? OFFSET ?`;
-    let rows: TableRow<Key>[] = [];
+    const order = TABLES[key].primaryKey.join(', ');
     for (let offset = 0; offset < rowCounts[key]; offset += READ_PAGE_SIZE) {
-      const page = await selectRows(sql, TABLES[key], clauses, [READ_PAGE_SIZE, offset]);
-      rows = rows.concat(page);
+      const page = await selectPage(
+        key,
+        `ORDER BY ${order} LIMIT ${READ_PAGE_SIZE} OFFSET ${offset}`,
+      );
+      rowsByTable[key] = rowsByTable[key].concat(page);
       await addProgress(page.length);
     }
-    snapshot[key] = rows;
   }
-  return snapshot;
+  return rowsByTable;
+}
+
+/** Returns the models in the tables of `keys`, each table in primary key order. */
+export function selectSnapshot<Key extends TableKey>(
+  sql: Sql,
+  keys: readonly Key[],
+  onProgress?: ProgressListener,
+): Promise<Snapshot<Key>> {
+  return selectPages(
+    sql,
+    keys,
+    (key, clauses) => selectRows(sql, TABLES[key], clauses),
+    onProgress,
+  );
+}
+
+/** Returns every row of every table as an array of values, in the order of the table's columns. */
+export function selectAllValues(
+  sql: Sql,
+  onProgress?: ProgressListener,
+): Promise<Record<TableKey, unknown[][]>> {
+  return selectPages(
+    sql,
+    TABLE_KEYS,
+    (key, clauses) => selectValueArrays(sql, TABLES[key], clauses),
+    onProgress,
+  );
 }
 
 /** Empties referencing tables first, so that no foreign key action runs. */
@@ -80,6 +111,7 @@ export function deleteAllRows(sql: Sql): Promise<void> {
   return sql.execAsync(statements.reverse().join('; '));
 }
 
+/** Must run in a transaction, which also restores the indexes if it rolls back. */
 export async function replaceAllRows(
   sql: Sql,
   snapshot: Snapshot,
@@ -98,8 +130,15 @@ export async function replaceAllRows(
     }
   }
 
+  // Building each index once is much faster than updating it for every deleted and inserted row.
+  const indexes = await sql.getAllAsync<{ name: string; definition: string }>(
+    `SELECT name, sql AS definition FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
+    [],
+  );
+  await sql.execAsync(indexes.map(({ name }) => `DROP INDEX ${name}`).join('; '));
   await deleteAllRows(sql);
   for (const key of TABLE_KEYS) await insertTable(key);
+  await sql.execAsync(indexes.map(({ definition }) => definition).join('; '));
 }
 
 /** Removes deleted rows from free pages and the write-ahead log. Fails inside a transaction. */

@@ -28,6 +28,7 @@ export const backupSettingsSchema = settingsSchema.pick({
   includeBiometricsInExport: true,
 });
 
+/** Names the columns once and holds each row as an array, which halves the size of a backup. */
 const encodedTableSchema = z.object({
   columns: z.array(z.string()),
   // Rows are validated later and in chunks, so that the UI stays responsive.

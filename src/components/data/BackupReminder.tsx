@@ -9,8 +9,8 @@ import { isBackupReminderDue } from '@/services/backup/backupReminder';
 import type { ServiceContext } from '@/services/context';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
-import { describeLastBackup } from './backupLabels';
 import { ProgressDialog } from './ProgressDialog';
+import { describeLastBackup } from './backupLabels';
 
 export function BackupReminder(): ReactElement | null {
   const context = useAppContext();

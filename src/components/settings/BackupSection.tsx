@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { describeLastBackup } from '@/components/data/backupLabels';
 import { ProgressDialog } from '@/components/data/ProgressDialog';
 import { RestoreDialogs } from '@/components/data/RestoreDialogs';
+import { describeLastBackup } from '@/components/data/backupLabels';
 import { ListRow } from '@/components/ui';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useBackupCreation } from '@/hooks/useBackupCreation';

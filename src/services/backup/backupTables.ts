@@ -11,12 +11,6 @@ const CHUNK_SIZE = 5000;
 
 type Row = Record<string, unknown>;
 
-/** Names the columns once, which halves the size of a backup. */
-export function encodeTable(key: TableKey, rows: readonly object[]): EncodedTable {
-  const columns = Object.keys(TABLES[key].columns);
-  return { columns, rows: rows.map((row) => columns.map((column) => (row as Row)[column])) };
-}
-
 function decodeRow(key: TableKey, columns: readonly string[], values: unknown): Row {
   if (!Array.isArray(values) || values.length !== columns.length)
     throw createTableRefusal(key, 'row');

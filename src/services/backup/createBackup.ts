@@ -1,4 +1,4 @@
-import { selectSnapshot } from '@/database/snapshotRepository';
+import { selectAllValues, TABLES } from '@/database/snapshotRepository';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
@@ -16,7 +16,6 @@ import { mapToRecord } from '@/utils/collections';
 import type { ProgressListener } from '@/utils/progress';
 import { toLocalDate } from '@/utils/time';
 
-import { encodeTable } from './backupTables';
 import { serializeBackup } from './backupText';
 
 async function loadPayload(
@@ -24,17 +23,18 @@ async function loadPayload(
   onProgress?: ProgressListener,
 ): Promise<BackupPayload> {
   const settings = await storedSettings.load(context.storage);
-  const snapshot = await context.database.read((sql) =>
-    selectSnapshot(sql, TABLE_KEYS, onProgress),
-  );
+  const rowsByTable = await context.database.read((sql) => selectAllValues(sql, onProgress));
   return {
     format: BACKUP_FORMAT,
     formatVersion: BACKUP_FORMAT_VERSION,
     appVersion: context.appVersion,
     createdAt: context.getNow(),
-    rowCounts: mapToRecord(TABLE_KEYS, (key) => snapshot[key].length),
+    rowCounts: mapToRecord(TABLE_KEYS, (key) => rowsByTable[key].length),
     settings: backupSettingsSchema.parse(settings),
-    tables: mapToRecord(TABLE_KEYS, (key) => encodeTable(key, snapshot[key])),
+    tables: mapToRecord(TABLE_KEYS, (key) => ({
+      columns: Object.keys(TABLES[key].columns),
+      rows: rowsByTable[key],
+    })),
   };
 }
 

@@ -66,6 +66,17 @@ test('a history that spans several read pages is restored whole', async () => {
   expect(JSON.stringify(targetDump) === JSON.stringify(sourceDump)).toBe(true);
 });
 
+test('a restore leaves every index in place', async () => {
+  const context = await createPopulatedContext();
+  const selectSchema = () =>
+    context.connection.getAllAsync('SELECT sql FROM sqlite_schema ORDER BY name', []);
+  const expectedSchema = await selectSchema();
+
+  await restoreText(context, await createBackupText());
+
+  expect(await selectSchema()).toEqual(expectedSchema);
+});
+
 test('a restore applies the preferences and keeps this phone’s authorization flag', async () => {
   const target = await createTestContext(NOW + DAY_MS);
 
