@@ -1,4 +1,5 @@
 import type { Exercise } from '@/models/exercise';
+import type { TopSet } from '@/models/session';
 
 import type { Sql } from './connection';
 
@@ -26,15 +27,50 @@ export async function selectCustomSessionCounts(sql: Sql): Promise<Map<string, n
   return new Map(rows.map((row) => [row.id, row.sessionCount]));
 }
 
-/** Points the aliases of the custom exercise `sourceId` at `target`, and deletes the source. */
-export async function replaceCustomExercise(
+/** Moves the sets of `sourceId` to `target`, under its name. Returns them for new e1RMs. */
+export function moveTopSets(
   sql: Sql,
   sourceId: string,
-  target: Pick<Exercise, 'id'>,
+  target: Exercise,
+): Promise<Pick<TopSet, 'sessionId' | 'position' | 'weightKg' | 'reps'>[]> {
+  return sql.getAllAsync(
+    `UPDATE top_sets SET exerciseId = ?, exercise = ? WHERE exerciseId = ?
+     RETURNING sessionId, position, weightKg, reps`,
+    [target.id, target.name, sourceId],
+  );
+}
+
+/** Sets or, for assisted sets, clears each `e1rm`. */
+export async function updateE1rms(
+  sql: Sql,
+  topSets: readonly Pick<TopSet, 'sessionId' | 'position' | 'e1rm'>[],
+): Promise<void> {
+  await sql.runAsync(
+    `UPDATE top_sets SET e1rm = value ->> 2 FROM json_each(?)
+     WHERE sessionId = value ->> 0 AND position = value ->> 1`,
+    [JSON.stringify(topSets.map(({ sessionId, position, e1rm }) => [sessionId, position, e1rm]))],
+  );
+}
+
+export async function moveExerciseAliases(
+  sql: Sql,
+  sourceId: string,
+  targetId: string,
 ): Promise<void> {
   await sql.runAsync('UPDATE exercise_aliases SET exerciseId = ? WHERE exerciseId = ?', [
-    target.id,
+    targetId,
     sourceId,
   ]);
-  await sql.runAsync('DELETE FROM custom_exercises WHERE id = ?', [sourceId]);
+}
+
+/** Also deletes its aliases. Returns false, and deletes nothing, while any set uses it. */
+export async function deleteUnusedExercise(sql: Sql, exerciseId: string): Promise<boolean> {
+  const { changes } = await sql.runAsync(
+    `DELETE FROM custom_exercises
+     WHERE id = ? AND NOT EXISTS (SELECT 1 FROM top_sets WHERE exerciseId = custom_exercises.id)`,
+    [exerciseId],
+  );
+  if (changes === 0) return false;
+  await sql.runAsync('DELETE FROM exercise_aliases WHERE exerciseId = ?', [exerciseId]);
+  return true;
 }

@@ -89,6 +89,8 @@ const sessionInputSchema = sessionFieldsSchema.extend({
   topSets: z.array(topSetInputSchema),
   /** Defaults to the offset of the phone's zone at `start`. */
   utcOffsetMin: utcOffsetSchema.optional(),
+  /** Health workouts that the user detached, which stay separate sessions despite an overlap. */
+  detachedWorkoutIds: z.array(z.string()).optional(),
 });
 export type SessionInput = z.infer<typeof sessionInputSchema>;
 
@@ -150,7 +152,9 @@ export type SessionOverview = Pick<
 >;
 
 /** Values that another screen passes to the log form; the form supplies the rest. */
-export type SessionTemplate = Partial<Omit<SessionInput, 'start' | 'utcOffsetMin'>>;
+export type SessionTemplate = Partial<
+  Omit<SessionInput, 'start' | 'utcOffsetMin' | 'detachedWorkoutIds'>
+>;
 
 /** Returns a session input whose unspecified fields are empty. */
 export function createSessionInput(

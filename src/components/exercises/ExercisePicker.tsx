@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DataView } from '@/components/common/DataView';
 import { Sheet } from '@/components/ui';
@@ -7,6 +7,7 @@ import type { Exercise } from '@/models/exercise';
 import { loadExerciseLibrary } from '@/services/exerciseLibrary';
 import { sizes } from '@/theme/tokens';
 
+import { ExerciseEditor, type EditorSubject } from './ExerciseEditor';
 import { ExerciseSearch } from './ExerciseSearch';
 
 interface ExercisePickerProps {
@@ -25,18 +26,37 @@ const SKELETON_HEIGHTS = [sizes.control, sizes.listRow, sizes.listRow];
 function OpenExercisePicker({
   title = 'Choose an exercise',
   initialQuery,
+  isEditable = false,
   onSelect,
   onClose,
 }: Omit<ExercisePickerProps, 'isOpen'>): ReactElement {
   const state = useScreenData(loadExerciseLibrary);
+  const [editorSubject, setEditorSubject] = useState<EditorSubject | null>(null);
+  const openEditor = isEditable ? setEditorSubject : undefined;
   return (
-    <Sheet title={title} isOpen isFullHeight onClose={onClose}>
-      <DataView state={state} skeletonHeights={SKELETON_HEIGHTS}>
-        {(library) => (
-          <ExerciseSearch library={library} initialQuery={initialQuery} onSelect={onSelect} />
-        )}
-      </DataView>
-    </Sheet>
+    <>
+      <Sheet title={title} isOpen isFullHeight onClose={onClose}>
+        <DataView state={state} skeletonHeights={SKELETON_HEIGHTS}>
+          {(library) => (
+            <ExerciseSearch
+              library={library}
+              initialQuery={initialQuery}
+              onSelect={onSelect}
+              onCreate={openEditor}
+              onEdit={openEditor}
+            />
+          )}
+        </DataView>
+      </Sheet>
+      {editorSubject !== null && state.data && (
+        <ExerciseEditor
+          subject={editorSubject}
+          library={state.data}
+          onCreate={onSelect}
+          onClose={() => setEditorSubject(null)}
+        />
+      )}
+    </>
   );
 }
 

@@ -110,7 +110,12 @@ export function Keypad({
           </Text>
           <Figure value={value} unit={unit} variant="cardTitle" color="accent" />
         </Row>
-        <IconButton icon="chevron-down" accessibilityLabel="Hide keypad" isPlain onPress={onClose} />
+        <IconButton
+          icon="chevron-down"
+          accessibilityLabel="Hide keypad"
+          isPlain
+          onPress={onClose}
+        />
       </Row>
       <Row align="stretch">
         <Stack gap="sm" style={styles.digitColumns}>

@@ -1,6 +1,5 @@
 import type { Sql } from '@/database/connection';
 import { upsertCustomExercises } from '@/database/exerciseRepository';
-import { upsertSessions } from '@/database/sessionRepository';
 import { deleteDayChoice } from '@/database/splitRepository';
 import { deleteTopSets, insertTopSets } from '@/database/topSetRepository';
 import { applySessionEdit, buildSession, buildTopSets } from '@/domain/training/sessionBuilder';
@@ -18,6 +17,7 @@ import { parseUserInput } from '@/utils/validation';
 import { createExerciseResolver } from './exerciseResolver';
 import { updateRecordFlags } from './recordFlags';
 import { readSession } from './sessionLookup';
+import { upsertSessionWithWorkouts } from './sessionWorkouts';
 
 async function replaceTopSets(
   sql: Sql,
@@ -41,7 +41,7 @@ async function replaceTopSets(
   });
 }
 
-/** Creates a session, or edits `sessionId`, with its load, e1RMs and PRs in one transaction. */
+/** Creates a session, or edits `sessionId`, with its load, PRs and workout links in one transaction. */
 export async function saveSession(
   context: ServiceContext,
   input: SessionInput,
@@ -49,11 +49,16 @@ export async function saveSession(
   sessionId?: string,
 ): Promise<Session> {
   const now = context.getNow();
-  const { topSets, utcOffsetMin, ...fields } = parseUserInput(createSessionInputSchema(now), input);
+  const {
+    topSets,
+    utcOffsetMin,
+    detachedWorkoutIds = [],
+    ...fields
+  } = parseUserInput(createSessionInputSchema(now), input);
 
   return context.database.write(async (sql) => {
     const stored = sessionId === undefined ? undefined : await readSession(sql, sessionId);
-    const session = stored
+    const edited = stored
       ? applySessionEdit(stored, fields, { now, birthYear })
       : buildSession(fields, {
           id: context.createId(),
@@ -62,7 +67,8 @@ export async function saveSession(
           birthYear,
           utcOffsetMin,
         });
-    await upsertSessions(sql, [session]);
+    const options = { stored, detachedWorkoutIds, now, birthYear, createId: context.createId };
+    const session = await upsertSessionWithWorkouts(sql, edited, options);
     await replaceTopSets(sql, context, session, topSets, stored);
     // People log after training, so the start can precede the choice that this session fulfils.
     if (!stored && session.splitDayId !== null) await deleteDayChoice(sql, session.localDate);

@@ -1,0 +1,114 @@
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { ExercisePicker } from '@/components/exercises/ExercisePicker';
+import { Banner, Button } from '@/components/ui';
+import {
+  addExercise,
+  addSet,
+  findExerciseIndex,
+  removeExercise,
+  removeSet,
+} from '@/domain/log/draftExercises';
+import { isSetField } from '@/domain/log/numericFields';
+import { useAction } from '@/hooks/useAction';
+import { useExerciseHistories } from '@/hooks/useExerciseHistories';
+import type { Exercise } from '@/models/exercise';
+
+import { ExerciseCard } from './ExerciseCard';
+import { RemoveSetsSheet } from './RemoveSetsSheet';
+import type { FormProps } from './formProps';
+
+export function ExerciseList({
+  draft,
+  errors,
+  activeField,
+  updateDraft,
+  activateField,
+}: FormProps): ReactElement {
+  const { data: loaded, errorMessage, reload, loadLastSets } = useExerciseHistories(draft);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [removalIndex, setRemovalIndex] = useState<number | null>(null);
+  const removalEntry = removalIndex === null ? undefined : draft.exercises[removalIndex];
+  const activeSetField = activeField && isSetField(activeField) ? activeField : null;
+
+  const openRemoval = useCallback(
+    (exerciseIndex: number) => {
+      activateField(null);
+      setRemovalIndex(exerciseIndex);
+    },
+    [activateField],
+  );
+
+  const adding = useAction(async (exercise: Exercise) => {
+    const { index, lastSets } = await loadLastSets(exercise.name);
+    const existingIndex = findExerciseIndex(draft, exercise, index);
+    const existingSets = draft.exercises[existingIndex]?.sets;
+    setIsPickerOpen(false);
+    if (existingSets) {
+      updateDraft((previous) => addSet(previous, existingIndex));
+      activateField({ key: 'weight', exerciseIndex: existingIndex, setIndex: existingSets.length });
+    } else {
+      updateDraft((previous) => addExercise(previous, exercise, lastSets));
+      activateField({ key: 'weight', exerciseIndex: draft.exercises.length, setIndex: 0 });
+    }
+  }, 'The exercise couldn’t be added.');
+
+  return (
+    <>
+      {errorMessage !== null && (
+        <Banner
+          icon="alert-circle-outline"
+          title="Last time’s sets are unavailable"
+          message={errorMessage}
+          action={{ label: 'Retry', onPress: reload }}
+        />
+      )}
+      {draft.exercises.map((entry, exerciseIndex) => (
+        <ExerciseCard
+          key={entry.name}
+          entry={entry}
+          exerciseIndex={exerciseIndex}
+          exercise={loaded?.index.findByName(entry.name)}
+          history={loaded?.histories.get(entry.name)}
+          unit={draft.unit}
+          activeField={activeSetField?.exerciseIndex === exerciseIndex ? activeSetField : null}
+          errors={errors}
+          updateDraft={updateDraft}
+          activateField={activateField}
+          onRemove={openRemoval}
+        />
+      ))}
+      <Button
+        label="Add exercise"
+        icon="plus"
+        variant="secondary"
+        onPress={() => {
+          activateField(null);
+          setIsPickerOpen(true);
+        }}
+      />
+      <ExercisePicker
+        title="Add exercise"
+        isOpen={isPickerOpen}
+        isEditable
+        onSelect={adding.run}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      {removalIndex !== null && removalEntry && loaded && (
+        <RemoveSetsSheet
+          entry={removalEntry}
+          unit={draft.unit}
+          onRemoveSet={(setIndex) => {
+            setRemovalIndex(null);
+            updateDraft((previous) => removeSet(previous, removalIndex, setIndex));
+          }}
+          onRemoveExercise={() => {
+            setRemovalIndex(null);
+            updateDraft((previous) => removeExercise(previous, removalIndex, loaded.index));
+          }}
+          onClose={() => setRemovalIndex(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+
+import { Row } from '@/components/ui';
+import { resolveDraftStart } from '@/domain/log/draftTime';
+import { selectStart } from '@/domain/log/draftWorkouts';
+import { useAppContext } from '@/hooks/useAppContext';
+import { formatRelativeDate, formatTime } from '@/utils/format';
+import { toLocalDate } from '@/utils/time';
+
+import { ValueTile } from './ValueTile';
+import { EMPTY_VALUE, FIELD_LABELS, getFieldUnit } from './fieldLabels';
+import type { FormProps } from './formProps';
+
+function StartTile({ data, draft, errors, updateDraft, activateField }: FormProps): ReactElement {
+  const { DateTimePicker, getNow } = useAppContext();
+  const [openedAt, setOpenedAt] = useState<number | null>(null);
+  const start = resolveDraftStart(draft, data.now);
+  const utcOffsetMin =
+    start === data.storedSession?.start ? data.storedSession.utcOffsetMin : undefined;
+
+  function openPicker(): void {
+    activateField(null);
+    setOpenedAt(getNow());
+  }
+
+  function confirmStart(selectedStart: number): void {
+    setOpenedAt(null);
+    updateDraft((previous) => selectStart(previous, selectedStart, data));
+  }
+
+  return (
+    <>
+      <ValueTile
+        fieldId="start"
+        label="Start"
+        value={formatTime(start, utcOffsetMin)}
+        unit={formatRelativeDate(toLocalDate(start, utcOffsetMin), toLocalDate(data.now))}
+        isActive={openedAt !== null}
+        error={errors.get('start')}
+        onPress={openPicker}
+      />
+      {openedAt !== null && (
+        <DateTimePicker
+          title="Start"
+          mode="datetime"
+          value={start}
+          maxValue={openedAt}
+          onConfirm={confirmStart}
+          onCancel={() => setOpenedAt(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function NumberTile({
+  fieldKey,
+  draft,
+  errors,
+  activeField,
+  activateField,
+}: FormProps & { fieldKey: 'durationMin' | 'avgHr' | 'energyKcal' }): ReactElement {
+  const text = draft[fieldKey];
+  return (
+    <ValueTile
+      fieldId={fieldKey}
+      label={FIELD_LABELS[fieldKey]}
+      value={text || EMPTY_VALUE}
+      unit={getFieldUnit(fieldKey, text, draft.unit)}
+      isActive={activeField?.key === fieldKey}
+      error={errors.get(fieldKey)}
+      onPress={() => activateField({ key: fieldKey })}
+    />
+  );
+}
+
+/** Start and duration and, where the type uses them, heart rate and energy. */
+export function MeasurementTiles(form: FormProps): ReactElement {
+  return (
+    <>
+      <Row align="flex-start">
+        <StartTile {...form} />
+        <NumberTile {...form} fieldKey="durationMin" />
+      </Row>
+      {form.sections.hasHeartRate && (
+        <Row align="flex-start">
+          <NumberTile {...form} fieldKey="avgHr" />
+          <NumberTile {...form} fieldKey="energyKcal" />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MuscleRoleChip, MuscleRolePicker } from '@/components/common/MusclePicker';
+import {
+  Button,
+  Card,
+  CardHeader,
+  Chip,
+  ChipGroup,
+  FieldError,
+  Sheet,
+  Text,
+} from '@/components/ui';
+import { setDraftValues } from '@/domain/log/draftChanges';
+import { listMuscles, type MuscleRoles } from '@/models/muscle';
+import { colors } from '@/theme/tokens';
+
+import { FieldAnchor } from './FieldAnchor';
+import type { FormProps } from './formProps';
+
+export function MusclesCard({
+  draft,
+  errors,
+  updateDraft,
+  activateField,
+}: FormProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const roles = draft.muscles;
+  const muscles = [...listMuscles(roles, 'primary'), ...listMuscles(roles, 'supporting')];
+  const error = errors.get('muscles');
+
+  function openPicker(): void {
+    activateField(null);
+    setIsPickerOpen(true);
+  }
+
+  function changeRoles(changedRoles: MuscleRoles): void {
+    updateDraft((previous) => setDraftValues(previous, { muscles: changedRoles }));
+  }
+
+  return (
+    <FieldAnchor fieldId="muscles">
+      <Card gap="xs" style={!!error && styles.invalid}>
+        <CardHeader caption="Muscles">
+          {muscles.length > 0 && <Text variant="detail">Filled primary, outlined supporting</Text>}
+        </CardHeader>
+        <ChipGroup>
+          {muscles.map((muscle) => (
+            <MuscleRoleChip
+              key={muscle}
+              muscle={muscle}
+              role={roles[muscle]}
+              onPress={openPicker}
+            />
+          ))}
+          <Chip
+            label={muscles.length > 0 ? 'Edit' : 'Choose muscles'}
+            icon={muscles.length > 0 ? 'pencil-outline' : 'plus'}
+            accessibilityLabel="Choose muscles"
+            onPress={openPicker}
+          />
+        </ChipGroup>
+        <FieldError message={error} />
+      </Card>
+      <Sheet
+        title="Muscles"
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        footer={<Button label="Done" onPress={() => setIsPickerOpen(false)} />}
+      >
+        <MuscleRolePicker value={roles} onChange={changeRoles} />
+      </Sheet>
+    </FieldAnchor>
+  );
+}
+
+const styles = StyleSheet.create({ invalid: { borderColor: colors.red } });

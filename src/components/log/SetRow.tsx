@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FieldError, Row, Stack, Stepper, Text, Touchable, useIsCompact } from '@/components/ui';
+import { getFieldId, SET_KEYS, stepField, type SetField } from '@/domain/log/numericFields';
+import type { DraftSet } from '@/models/sessionDraft';
+import type { WeightUnit } from '@/models/settings';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import { FieldAnchor } from './FieldAnchor';
+import { EMPTY_VALUE, FIELD_LABELS, getFieldUnit } from './fieldLabels';
+import type { FormProps } from './formProps';
+
+interface SetRowProps extends Pick<FormProps, 'errors' | 'updateDraft' | 'activateField'> {
+  /** Names the row for screen readers. */
+  label: string;
+  draftSet: DraftSet;
+  position: Omit<SetField, 'key'>;
+  unit: WeightUnit;
+  activeKey: SetField['key'] | null;
+}
+
+/** Weight, repetitions and how many such sets. */
+export function SetRow({
+  label,
+  draftSet,
+  position,
+  unit,
+  activeKey,
+  errors,
+  updateDraft,
+  activateField,
+}: SetRowProps): ReactElement {
+  const isCompact = useIsCompact();
+  const getId = (key: SetField['key']): string => getFieldId({ ...position, key });
+  const getLabel = (key: SetField['key']): string => `${label} ${FIELD_LABELS[key].toLowerCase()}`;
+
+  function renderStepper(key: 'weight' | 'reps'): ReactElement {
+    const field = { ...position, key };
+    return (
+      <FieldAnchor
+        fieldId={getId(key)}
+        style={isCompact && key === 'weight' ? styles.fullWidth : styles[key]}
+      >
+        <Stepper
+          label={getLabel(key)}
+          value={draftSet[key] || EMPTY_VALUE}
+          unit={getFieldUnit(key, draftSet[key], unit)}
+          isActive={activeKey === key}
+          isInvalid={errors.has(getId(key))}
+          onStep={(direction) => updateDraft((draft) => stepField(draft, field, direction))}
+          onPressValue={() => activateField(field)}
+        />
+      </FieldAnchor>
+    );
+  }
+
+  const setCountText = draftSet.setCount || EMPTY_VALUE;
+  return (
+    <Stack gap="xs">
+      <Row gap="xs" align="stretch" isWrapping={isCompact} style={styles.row}>
+        {renderStepper('weight')}
+        {renderStepper('reps')}
+        <FieldAnchor fieldId={getId('setCount')}>
+          <Touchable
+            aria-label={`${getLabel('setCount')}, ${setCountText}`}
+            onPress={() => activateField({ ...position, key: 'setCount' })}
+            style={[
+              styles.setCount,
+              activeKey === 'setCount' && styles.active,
+              errors.has(getId('setCount')) && styles.invalid,
+            ]}
+          >
+            <Text variant="label">×{setCountText}</Text>
+          </Touchable>
+        </FieldAnchor>
+      </Row>
+      {SET_KEYS.map((key) => (
+        <FieldError key={key} message={errors.get(getId(key))} />
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Borrows from the card's padding, so that each of the seven targets is wide enough.
+  row: { marginHorizontal: -spacing.xs },
+  weight: { flex: 1.12 },
+  reps: { flex: 1 },
+  fullWidth: { width: '100%' },
+  setCount: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+    borderRadius: radii.input,
+    borderWidth: sizes.hairline,
+    borderColor: colors.raised,
+  },
+  active: { borderColor: colors.accent },
+  invalid: { borderColor: colors.red },
+});
