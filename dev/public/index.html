@@ -17,6 +17,12 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, FlashList measures every row
+         as 0 high, loads all pages and loses its scroll position. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A desktop window shows the app at phone size. */
       @media (min-width: 600px) {
         body {
