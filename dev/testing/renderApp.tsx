@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { App } from '@/App';
 import type { AppDependencies, DateTimePickerProps } from '@/platform/dependencies';
@@ -62,5 +62,13 @@ export async function pressControl(
   role: ControlRole = 'button',
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await flushEffects();
+}
+
+/** Picks `value` in the `SelectRow` titled `title`; iOS needs its sheet opened and confirmed. */
+export async function selectOption(title: string, value: string): Promise<void> {
+  if (Platform.OS === 'ios') await pressControl(new RegExp(`^${title}`));
+  fireEvent(screen.getAllByLabelText(title).at(-1)!, 'valueChange', value);
+  if (Platform.OS === 'ios') await pressControl('Done');
   await flushEffects();
 }
