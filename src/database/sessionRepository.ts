@@ -52,6 +52,7 @@ const OVERVIEW_COLUMNS = [
   'load',
   'muscles',
   'splitDayId',
+  'isStartEstimated',
 ] as const;
 
 export async function findSession(sql: Sql, sessionId: string): Promise<Session | undefined> {

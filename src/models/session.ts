@@ -149,6 +149,7 @@ export type SessionOverview = Pick<
   | 'load'
   | 'muscles'
   | 'splitDayId'
+  | 'isStartEstimated'
 >;
 
 /** Values that another screen passes to the log form; the form supplies the rest. */
