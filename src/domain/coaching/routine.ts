@@ -29,7 +29,9 @@ export interface Routine {
 
 function listRoutineSessions({ sessions, day }: TodaySnapshot): SessionOverview[] {
   const firstDate = addDays(day.date, -ROUTINE_DAYS);
-  const recentSessions = sessions.filter((session) => session.localDate >= firstDate);
+  const recentSessions = sessions.filter(
+    (session) => session.localDate >= firstDate && !session.isStartEstimated,
+  );
   // Walks and stretching would otherwise outvote the times at which the user lifts.
   const mainSessions = recentSessions.filter(isMainSession);
   return mainSessions.length >= MIN_ROUTINE_SESSIONS ? mainSessions : recentSessions;

@@ -29,7 +29,7 @@ function compareWithUsualStart(forecast: Forecast, usualStart: number, now: numb
 
   if (forecast.marker === 'trainLater') {
     return isUsualNearBest && usualStart > now
-      ? `You usually start around ${usualTime}, which is in today’s best window.`
+      ? `Your usual ${usualTime} is in today’s best window.`
       : `You usually start around ${usualTime}, but ${describeBestTime(forecast)}.`;
   }
   if (Math.abs(usualStart - now) <= USUAL_START_TOLERANCE_MS)

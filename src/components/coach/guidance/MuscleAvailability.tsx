@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { MuscleRecoveryRow } from '@/components/common/MuscleBarRow';
-import { Badge, Card, CardHeader, Chip, ChipGroup, Text } from '@/components/ui';
+import { Badge, Button, Card, CardHeader, Chip, ChipGroup, Text } from '@/components/ui';
 import { isMuscleFlagged } from '@/domain/coaching/decision';
 import { formatDayPart, formatMuscleName } from '@/domain/coaching/phrases';
 import { listUnavailableMuscles, rankReadyMuscles } from '@/domain/coaching/readyMuscles';
 import { RECOVERY_THRESHOLDS } from '@/domain/muscles/fatigue';
-import { MUSCLE_LABELS, MUSCLES } from '@/models/muscle';
+import { createMuscleRoles, MUSCLE_LABELS, MUSCLES, type Muscle } from '@/models/muscle';
+import type { SessionTemplate } from '@/models/session';
 import type { TodaySnapshot } from '@/models/today';
+import { toggleItem } from '@/utils/collections';
+import { formatCount } from '@/utils/format';
 
 function describeFirstReady(snapshot: TodaySnapshot): string {
   const [state] = listUnavailableMuscles(snapshot);
@@ -16,35 +19,58 @@ function describeFirstReady(snapshot: TodaySnapshot): string {
   return `Nothing is ready yet. Your ${formatMuscleName(state.muscle)} should be first, ${formatDayPart(state.readyAt, snapshot.now)}.`;
 }
 
-export function ReadyMusclesCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
+function ReadyMuscleChoice({ muscles }: { muscles: readonly Muscle[] }): ReactElement {
   const navigation = useNavigation();
+  const [tappedMuscles, setTappedMuscles] = useState<Muscle[]>([]);
+  // A tapped muscle drops out when a saved session or a check-in makes it unavailable.
+  const selectedMuscles = tappedMuscles.filter((muscle) => muscles.includes(muscle));
+  const template: SessionTemplate = {
+    activityType: 'strength',
+    muscles: createMuscleRoles(selectedMuscles),
+  };
+  return (
+    <>
+      <Text variant="detail">
+        At least {RECOVERY_THRESHOLDS.ready}% recovered: your plan first, then what you’ve trained
+        least. Tap some to build your own session.
+      </Text>
+      <ChipGroup>
+        {muscles.map((muscle) => (
+          <Chip
+            key={muscle}
+            role="checkbox"
+            label={MUSCLE_LABELS[muscle]}
+            isSelected={selectedMuscles.includes(muscle)}
+            onPress={() => setTappedMuscles(toggleItem(selectedMuscles, muscle))}
+          />
+        ))}
+      </ChipGroup>
+      {selectedMuscles.length > 0 && (
+        <Button
+          label={`Log ${formatCount(selectedMuscles.length, 'muscle')}`}
+          variant="secondary"
+          onPress={() => navigation.navigate('LogSession', { template })}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReadyMusclesCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
   const muscles = rankReadyMuscles(snapshot);
+  const hasReadyMuscles = muscles.length > 0;
   return (
     <Card gap="sm">
       <CardHeader caption="Ready muscles">
         <Badge
           label={`${muscles.length} of ${MUSCLES.length}`}
-          tone={muscles.length > 0 ? 'green' : 'amber'}
+          tone={hasReadyMuscles ? 'green' : 'amber'}
         />
       </CardHeader>
-      {muscles.length === 0 ? (
-        <Text>{describeFirstReady(snapshot)}</Text>
+      {hasReadyMuscles ? (
+        <ReadyMuscleChoice muscles={muscles} />
       ) : (
-        <>
-          <Text variant="detail">
-            At least {RECOVERY_THRESHOLDS.ready}% recovered. Your plan comes first, then what you’ve
-            trained least.
-          </Text>
-          <ChipGroup>
-            {muscles.map((muscle) => (
-              <Chip
-                key={muscle}
-                label={`${MUSCLE_LABELS[muscle]} ${snapshot.muscles[muscle].recoveryPct}%`}
-                onPress={() => navigation.navigate('MuscleDetail', { muscle })}
-              />
-            ))}
-          </ChipGroup>
-        </>
+        <Text>{describeFirstReady(snapshot)}</Text>
       )}
     </Card>
   );

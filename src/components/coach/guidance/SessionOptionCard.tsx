@@ -9,7 +9,8 @@ import type { SessionOption, UsualExercise } from '@/models/coaching';
 import { MUSCLE_LABELS } from '@/models/muscle';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { findMaxBy } from '@/utils/collections';
-import { formatCount, formatDuration, formatWeight } from '@/utils/format';
+import { formatDuration } from '@/utils/format';
+import { formatSet } from '@/utils/formatSets';
 
 function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement {
   const units = useSettingsStore((settings) => settings.units);
@@ -21,9 +22,7 @@ function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement
       </Text>
       {topSet && (
         <Text variant="detail" isTabular>
-          {topSet.weightKg > 0
-            ? `${formatWeight(topSet.weightKg, units)} × ${topSet.reps}`
-            : formatCount(topSet.reps, 'rep')}
+          {formatSet({ weightKg: topSet.weightKg, reps: topSet.reps }, units)}
         </Text>
       )}
     </Row>

@@ -11,7 +11,7 @@ import { HOUR_MS } from '@/utils/time';
 function describeRecoveryTime(readyAt: number | null, endsAt: number, now: number): string {
   if (readyAt === null) return 'Stays ready';
   const hourCount = Math.max(1, Math.round((readyAt - endsAt) / HOUR_MS));
-  return `${hourCount} h · ${capitalizeText(formatDayPart(readyAt, now))}`;
+  return `In ${hourCount} h · ${capitalizeText(formatDayPart(readyAt, now))}`;
 }
 
 interface MuscleOutlookCardProps {
@@ -48,7 +48,7 @@ export function MuscleOutlookCard({
           subtitle={describeRecoveryTime(state.readyAt, endsAt, now)}
         />
       ))}
-      <Text variant="detail">Recovery and hours from the end of a session that starts now.</Text>
+      <Text variant="detail">As of the end of a session that starts now.</Text>
     </Card>
   );
 }

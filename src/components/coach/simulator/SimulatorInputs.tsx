@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { MuscleRolePicker } from '@/components/common/MusclePicker';
+import { ActivityTypeChips } from '@/components/log/ActivityTypeChips';
 import {
   Button,
   Card,
@@ -21,10 +21,9 @@ import {
   stepRpe,
   usesSplitDays,
 } from '@/domain/coaching/simulatorInput';
-import { ACTIVITY_LABELS, ACTIVITY_TYPES, isRestorativeType } from '@/models/activity';
+import { isRestorativeType } from '@/models/activity';
 import type { SimulatedSession } from '@/models/coaching';
 import type { TodaySnapshot } from '@/models/today';
-import { spacing } from '@/theme/tokens';
 
 interface SimulatorInputsProps {
   snapshot: TodaySnapshot;
@@ -69,25 +68,13 @@ export function SimulatorInputs({
   const { snapshot, input, onChange } = props;
   return (
     <Card gap="sm">
-      <Stack>
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Activity type"
-          showsHorizontalScrollIndicator={false}
-          style={styles.typeScroller}
-          contentContainerStyle={styles.typeChips}
-        >
-          {ACTIVITY_TYPES.map((activityType) => (
-            <Chip
-              key={activityType}
-              role="radio"
-              label={ACTIVITY_LABELS[activityType]}
-              isSelected={activityType === input.activityType}
-              onPress={() => onChange(selectActivityType(input, activityType, snapshot.plan.day))}
-            />
-          ))}
-        </ScrollView>
+      <Stack gap="xs">
+        <ActivityTypeChips
+          value={input.activityType}
+          onChange={(activityType) =>
+            onChange(selectActivityType(input, activityType, snapshot.plan.day))
+          }
+        />
         {!isRestorativeType(input.activityType) && <MuscleChoice {...props} />}
       </Stack>
       <Row isWrapping>
@@ -115,9 +102,3 @@ export function SimulatorInputs({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Runs to the card's edges, so that a cut-off chip shows that the row scrolls.
-  typeScroller: { marginHorizontal: -spacing.lg },
-  typeChips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -95,9 +95,18 @@ test('a finished day names the session, the slowest muscle and the next day', ()
 });
 
 test('the usual start time appears from the fourth session', () => {
-  expect(getText({ sessions: buildSessions([2, 4, 7]) })).not.toContain('usually');
+  expect(getText({ sessions: buildSessions([2, 4, 7]) })).not.toContain('17:30');
   expect(getText({ sessions: buildSessions([2, 4, 7, 9]) })).toContain(
-    'You usually start around 17:30',
+    'Your usual 17:30 is in today’s best window',
+  );
+});
+
+test('an imported session without a time sets no usual start', () => {
+  const snapshot = buildSnapshot({ sessions: buildSessions([2, 4, 7, 9]) });
+  const sessions = snapshot.sessions.map((session) => ({ ...session, isStartEstimated: true }));
+
+  expect(buildBriefing({ ...snapshot, sessions }, SCHEDULE).sentences.join()).not.toContain(
+    '17:30',
   );
 });
 
