@@ -10,7 +10,7 @@ const EXPORT_STEPS: Record<ImportSource, readonly string[]> = {
   Hevy: ['Open Profile, then Settings.', 'Tap Export & Import Data, then Export Workouts.'],
   FitNotes: ['Open Settings.', 'Tap Spreadsheet Export and choose your workout data.'],
 };
-const LAST_STEP = 'Save the file on this phone, then choose it below.';
+const LAST_STEP = 'Save the file, then choose it below.';
 
 export function ExportSteps(): ReactElement {
   const [source, setSource] = useState<ImportSource>('Strong');

@@ -33,7 +33,13 @@ function NothingToImport({ duplicateSessionCount }: ImportSummary): ReactElement
     duplicateSessionCount > 0
       ? `Tonus already has ${formatCount(duplicateSessionCount, 'session')} from this file. A later export adds only the new ones.`
       : 'Every session in this file is dated in the future. Check the date on this phone.';
-  return <EmptyState illustration="check-all" title="Nothing new to import" message={message} />;
+  return (
+    <EmptyState
+      illustration={duplicateSessionCount > 0 ? 'check-all' : 'calendar-alert'}
+      title="Nothing new to import"
+      message={message}
+    />
+  );
 }
 
 export function ImportPreview({

@@ -12,9 +12,11 @@ import {
   type IconName,
 } from '@/components/ui';
 import type { ImportSource, ImportSummary } from '@/models/import';
+import type { ColorName } from '@/theme/tokens';
 import { formatCount, formatNumber } from '@/utils/format';
+import { sumValues } from '@/utils/math';
 
-import { formatImportRange } from './summaryLabels';
+import { formatImportRange, WARNING_REASONS } from './summaryLabels';
 
 interface SummaryCardProps {
   source: ImportSource;
@@ -24,11 +26,17 @@ interface SummaryCardProps {
   areDatesKnown?: boolean;
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+interface FactProps {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+}
+
+function Fact({ icon, text, color }: FactProps): ReactElement {
   return (
     <Row gap="md">
-      <Icon name={icon} />
-      <Text color="text" isFlexible>
+      <Icon name={icon} color={color} />
+      <Text color={color ?? 'text'} isFlexible>
         {text}
       </Text>
     </Row>
@@ -42,6 +50,7 @@ export function SummaryCard({
   areDatesKnown = true,
 }: SummaryCardProps): ReactElement {
   const { sessionCount, setCount, dateRange, mergedSessionCount, duplicateSessionCount } = summary;
+  const lostRowCount = sumValues(WARNING_REASONS.map((reason) => summary.skippedRowCounts[reason]));
   return (
     <Card>
       <Row gap="md">
@@ -75,6 +84,13 @@ export function SummaryCard({
         <Fact
           icon="check-all"
           text={`${formatCount(duplicateSessionCount, 'session')} already in Tonus, left out`}
+        />
+      )}
+      {lostRowCount > 0 && areDatesKnown && (
+        <Fact
+          icon="alert-outline"
+          color="amber"
+          text={`${formatCount(lostRowCount, 'faulty row')} left out`}
         />
       )}
     </Card>

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { ListRow, Text } from '@/components/ui';
-import { ADJUSTMENTS, SKIP_REASONS, type ImportSummary, type SkipReason } from '@/models/import';
+import { ADJUSTMENTS, SKIP_REASONS, type ImportSummary } from '@/models/import';
 import { formatNumber } from '@/utils/format';
 
-import { getAdjustmentLabels, getSkipLabels, type CountLabel } from './summaryLabels';
-
-/** These lose a real set, which the user may want to fix in the file. */
-const WARNING_REASONS: readonly SkipReason[] = ['unreadable', 'future', 'tooHeavy'];
+import {
+  getAdjustmentLabels,
+  getSkipLabels,
+  WARNING_REASONS,
+  type CountLabel,
+} from './summaryLabels';
 
 interface CountSectionProps<Key extends string> {
   title: string;

@@ -1,9 +1,12 @@
 import { MINUTES_PER_SET } from '@/domain/import/sessionNormalizer';
+import { ESTIMATED_START_MINUTE_OF_DAY } from '@/domain/import/sessionStarts';
 import type { Adjustment, SkipReason } from '@/models/import';
 import { SESSION_LIMITS } from '@/models/session';
 import type { DateRange } from '@/models/time';
 import { formatDate, formatMinuteOfDay, formatNumber } from '@/utils/format';
-import { ESTIMATED_START_MINUTE_OF_DAY } from '@/domain/import/sessionStarts';
+
+/** These lose a real set, which the user may want to correct in the file first. */
+export const WARNING_REASONS: readonly SkipReason[] = ['unreadable', 'future', 'tooHeavy'];
 
 export interface CountLabel {
   title: string;

@@ -19,8 +19,9 @@ export interface FileLayout {
 }
 
 const FORMATS = [STRONG_FORMAT, HEVY_FORMAT, FITNOTES_DAILY_FORMAT, FITNOTES_WORKOUTS_FORMAT];
-/** With a space first: a quote only opens a cell directly after the delimiter. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t'];
+/** A quote opens a cell only directly after the delimiter, so a space before it is part of that. */
+const SPACED_DELIMITERS = [', ', '; '];
 /** Leaves room for a title or export details above the header. */
 const HEADER_SEARCH = { lineCount: 20, characterCount: 20_000 };
 /** Fewer known column names than this are a coincidence. */
@@ -47,21 +48,28 @@ function countKnownColumns({ header }: FileLayout): number {
 
 /** Returns the layouts of the first line that reads as a header with any delimiter and format. */
 function listCandidateLayouts(text: string): FileLayout[] {
-  const lines = text.slice(0, HEADER_SEARCH.characterCount).split('\n', HEADER_SEARCH.lineCount);
+  const sample = text.slice(0, HEADER_SEARCH.characterCount);
+  const lines = sample.split('\n', HEADER_SEARCH.lineCount);
+  const delimiters = [
+    ...SPACED_DELIMITERS.filter((delimiter) => sample.includes(`${delimiter}"`)),
+    ...DELIMITERS,
+  ];
   let bodyOffset = 0;
   for (const [lineIndex, line] of lines.entries()) {
     bodyOffset += line.length + 1;
     const position = { headerRowNumber: lineIndex + 1, bodyOffset };
-    const layouts = DELIMITERS.flatMap((delimiter) => {
-      const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
-      const names = cells.map((cell) => cell.trim());
-      const keywords = names.map(foldKeyword);
-      return FORMATS.map((format) => ({
-        ...position,
-        format,
-        header: { names, delimiter, indexes: findColumnIndexes(format, keywords) },
-      }));
-    }).filter((layout) => countKnownColumns(layout) >= MIN_KNOWN_COLUMN_COUNT);
+    const layouts = delimiters
+      .flatMap((delimiter) => {
+        const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
+        const names = cells.map((cell) => cell.trim());
+        const keywords = names.map(foldKeyword);
+        return FORMATS.map((format) => ({
+          ...position,
+          format,
+          header: { names, delimiter, indexes: findColumnIndexes(format, keywords) },
+        }));
+      })
+      .filter((layout) => countKnownColumns(layout) >= MIN_KNOWN_COLUMN_COUNT);
     if (layouts.length > 0) return layouts;
   }
   return [];

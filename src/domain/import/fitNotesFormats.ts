@@ -19,7 +19,7 @@ const SET_COLUMNS: LogFormat['columns'] = {
  * FitNotes for Android does not quote names, so a comma in one shifts the later cells. A
  * spreadsheet pads the header and the other rows to that width, which hides the surplus.
  */
-function joinExerciseCells(cells: string[], { names, indexes, delimiter }: Header): string[] {
+function joinExerciseCells(cells: string[], { names, indexes }: Header): string[] {
   const { exercise = 0, category } = indexes;
   if (category !== exercise + 1) return cells;
   const surplusCount = Math.max(0, cells.length - names.length);
@@ -27,8 +27,7 @@ function joinExerciseCells(cells: string[], { names, indexes, delimiter }: Heade
     const [categoryCell, weightCell] = cells.slice(category + shift, category + shift + 2);
     if (categoryCell === undefined || weightCell === undefined) break;
     if (parseNumber(categoryCell.trim()) || parseNumber(weightCell.trim()) === null) continue;
-    // After a change of delimiter, the character that split the name was still a comma.
-    const name = cells.slice(exercise, category + shift).join(delimiter === ', ' ? ', ' : ',');
+    const name = cells.slice(exercise, category + shift).join(',');
     return [...cells.slice(0, exercise), name, ...cells.slice(category + shift)];
   }
   return cells;

@@ -1,3 +1,4 @@
+import { normalizeExerciseName } from '@/domain/exercises/exerciseName';
 import { SKIP_REASONS } from '@/models/import';
 import { UserError } from '@/models/userError';
 import { mapToRecord } from '@/utils/collections';
@@ -21,6 +22,8 @@ export class LogCollector {
   private readonly timestampsByText = new Map<string, Timestamp | null>();
   private readonly getTimestamp = memoizeByKey(parseTimestamp, this.timestampsByText);
   private readonly getCleanName = memoizeByKey(cleanName);
+  /** Letter case and punctuation do not make another workout. */
+  private readonly getTitleKey = memoizeByKey(normalizeExerciseName);
   private unreadableRowMessage: string | null = null;
   private unitlessSet: LoggedSet | null = null;
   private lastSession: LoggedSession | undefined;
@@ -112,7 +115,7 @@ export class LogCollector {
     // A session's rows are nearly always adjacent, which saves building a key for each.
     if (this.lastSession?.start === start && this.lastSession.title === title)
       return this.lastSession;
-    const key = `${start.dates['day-first']}|${start.dates['month-first']}|${start.secondOfDay}|${title}`;
+    const key = `${start.dates['day-first']}|${start.dates['month-first']}|${start.secondOfDay}|${this.getTitleKey(title)}`;
     const session: LoggedSession = this.sessionsByKey.get(key) ?? {
       start,
       end: this.getTimestamp(this.getCell('end')),

@@ -36,6 +36,7 @@ it.each([
   ['a title above the header', `My training, 2026\n\n${CLEAN}`],
   ['a separator line', `sep=,\n${CLEAN}`],
   ['empty rows', `${CLEAN.replace('\n', '\n\n  \n')}\n,,,,,,,,,,,\n`],
+  ['a space before each unquoted cell', CLEAN.replace(/,(?![" ])/g, ', ')],
   ['tabs', Papa.unparse(TABLE, { delimiter: '\t' })],
   ['a space after each separator', Papa.unparse(TABLE, { delimiter: ', ', quotes: true })],
   [

@@ -94,6 +94,11 @@ describe('sessions', () => {
     expect(summary.sessionCount).toBe(2);
   });
 
+  it('joins rows whose titles differ only in letter case', async () => {
+    const { summary } = await importRows({}, { 'Workout Name': 'PUSH' });
+    expect(summary.sessionCount).toBe(1);
+  });
+
   it('makes no session of rest rows alone', async () => {
     const { summary } = await importRows({}, { ...REST_ROW, Date: '2026-08-27 18:00:00' });
     expect(summary.sessionCount).toBe(1);
