@@ -45,6 +45,23 @@ test('history, session detail and records', async ({ page }) => {
   await saveScreenshot(page, 'exercise-detail-reps');
 });
 
+test('a session with a long name and notes', async ({ page }) => {
+  await openApp(page);
+  await clickControl(page, 'History', 'tab');
+  await clickControl(page, /^Legs, Mon,? 11/);
+  await clickControl(page, 'Edit');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Heavy squats and everything after them at the hotel gym in São Paulo 💪');
+  await page
+    .getByLabel('Notes', { exact: true })
+    .fill('Belt from the second set.\nKnee felt fine.');
+  await clickControl(page, 'Save changes');
+  await saveScreenshot(page, 'session-detail-long-name');
+  await clickControl(page, 'Back');
+  await saveScreenshot(page, 'history-long-name', 1000);
+});
+
 test('empty history', async ({ page }) => {
   await openApp(page, 'empty');
   await clickControl(page, 'History', 'tab');

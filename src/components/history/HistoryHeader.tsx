@@ -13,13 +13,19 @@ import { WeeklyRecapCard } from './WeeklyRecapCard';
 const RECAP_SKELETON_HEIGHTS = [279];
 
 /** What scrolls above the rows. An empty history has only the title. */
-export function HistoryHeader({ selection, updateSelection, recap }: HistoryBrowser): ReactElement {
+export function HistoryHeader({
+  selection,
+  updateSelection,
+  recap,
+  pages,
+}: HistoryBrowser): ReactElement {
   const isSearching = selection.query !== null;
   const isHistoryEmpty = recap.data?.firstSessionDate === null;
+  const isErrorShownBelow = recap.errorMessage !== null && pages.errorMessage !== null;
   return (
     <Stack gap="md" style={styles.header}>
       {!isSearching && <TabHeader title="History" />}
-      {!isSearching && !isHistoryEmpty && (
+      {!isSearching && !isHistoryEmpty && !isErrorShownBelow && (
         <DataView state={recap} skeletonHeights={RECAP_SKELETON_HEIGHTS}>
           {(data) => (
             <WeeklyRecapCard

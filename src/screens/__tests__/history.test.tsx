@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import { upsertSessions } from '@/database/sessionRepository';
 import type { SessionInput } from '@/models/session';
 import { loadHistoryPage } from '@/services/history';
+import { loadSession } from '@/services/sessions/sessionLookup';
 import { loadSplit } from '@/services/split';
 import { storedSettings } from '@/services/storedValues';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
-import { buildTopSet, NOW, parseLocalTime, saveTestSession } from '@dev/testing/builders';
+import { buildTopSet, NOW, parseLocalTime, saveTestSession, TODAY } from '@dev/testing/builders';
 import {
   createFixtureContext,
   flushEffects,
@@ -73,6 +74,52 @@ test('cancelling the confirmation keeps the session', async () => {
   await pressControl('Cancel');
 
   expect((await loadHistoryPage(context)).sessions).toHaveLength(1);
+});
+
+test('the detail screen closes without reloading the deleted session', async () => {
+  await saveNamedSession('Push', 1);
+  await openHistory();
+  await pressControl(/^Push,/);
+  await pressControl('Delete session');
+  const statements: string[] = [];
+  context.connection.onStatement = (source) => statements.push(source);
+
+  await pressControl('Delete');
+
+  const laterStatements = statements.slice(statements.indexOf('COMMIT'));
+  expect(laterStatements).not.toContainEqual(expect.stringMatching(/FROM sessions WHERE id = /));
+  expect(screen.getByRole('heading', { name: 'No sessions yet' })).toBeVisible();
+});
+
+test('an edit shows on the detail screen and in the list', async () => {
+  await saveNamedSession('Push', 1);
+  await openHistory();
+  await pressControl(/^Push,/);
+
+  await pressControl('Edit');
+  fireEvent.changeText(await screen.findByDisplayValue('Push'), 'Chest day');
+  await pressControl('Save changes');
+
+  expect(await screen.findByRole('heading', { name: 'Chest day' })).toBeVisible();
+  await pressControl('Back');
+  expect(queryRow('Chest day')).toBeVisible();
+});
+
+test('logging a session again repeats its sets without its notes', async () => {
+  await saveNamedSession('Push', 3, { notes: 'Sore elbow', topSets: [buildTopSet(100, 5)] });
+  await openHistory();
+  await pressControl(/^Push,/);
+
+  await pressControl('Log again');
+  await pressControl('Save session');
+
+  const [latest] = (await loadHistoryPage(context)).sessions;
+  expect(await loadSession(context, latest!.id)).toMatchObject({
+    name: 'Push',
+    localDate: TODAY,
+    notes: '',
+    topSets: [{ exercise: 'Bench press', weightKg: 100, reps: 5 }],
+  });
 });
 
 test('changing a session’s split day announces the next planned day', async () => {
@@ -166,4 +213,19 @@ test('an empty history offers logging and import', async () => {
   expect(screen.getByRole('heading', { name: 'No sessions yet' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Log a session' })).toBeVisible();
   expect(screen.getByRole('button', { name: /Bring your history/ })).toBeVisible();
+});
+
+test('a failed read shows its cause, and retry loads the list', async () => {
+  await saveNamedSession('Push', 1);
+  await renderApp(context);
+  context.connection.onStatement = () => {
+    throw new Error('disk I/O error');
+  };
+  await pressControl('History', 'tab');
+  expect(screen.getByText(/disk I\/O error/)).toBeVisible();
+
+  context.connection.onStatement = null;
+  await pressControl('Try again');
+
+  expect(queryRow('Push')).toBeVisible();
 });
