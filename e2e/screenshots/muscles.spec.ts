@@ -5,7 +5,7 @@ import { saveScreenshot } from '../support/screenshot';
 test('muscles', async ({ page }) => {
   await openMuscles(page);
   await saveScreenshot(page, 'muscles');
-  await clickControl(page, '+24 h', 'radio');
+  await clickControl(page, /24 h/, 'radio');
   await clickControl(page, 'Show the back');
   await saveScreenshot(page, 'muscles-preview');
   await clickControl(page, 'Now', 'radio');

@@ -4,8 +4,8 @@ import type { FixtureName } from '@dev/fixtures';
 
 import { clickControl, openApp } from './app';
 
-/** A Saturday morning, after two days of training in the sample data. */
-const NOW = '2027-01-16T08:00';
+/** The morning after a push session in the sample data. */
+const NOW = '2027-01-15T07:00';
 
 /** Opens the Muscles tab and waits until the body is drawn. */
 export async function openMuscles(page: Page, fixture?: FixtureName): Promise<void> {
@@ -19,5 +19,42 @@ export async function openMuscles(page: Page, fixture?: FixtureName): Promise<vo
 export async function disableWebGl(page: Page): Promise<void> {
   await page.addInitScript(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
+  });
+}
+
+interface GlCounters {
+  frameCount: number;
+  maxDrawCallsPerFrame: number;
+}
+
+declare global {
+  interface Window {
+    glCounters: GlCounters;
+    /** Set by three when it is evaluated. */
+    __THREE__?: string;
+  }
+}
+
+/** Counts frames, each of which starts with a clear, and their draw calls. Call before `openApp`. */
+export async function countGlCalls(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const counters = { frameCount: 0, maxDrawCallsPerFrame: 0 };
+    let drawCallCount = 0;
+    const { prototype } = WebGL2RenderingContext;
+    const { clear } = prototype;
+    prototype.clear = function (mask) {
+      counters.frameCount += 1;
+      drawCallCount = 0;
+      clear.call(this, mask);
+    };
+    for (const name of ['drawElements', 'drawArrays'] as const) {
+      const draw = prototype[name];
+      prototype[name] = function (...args: number[]) {
+        drawCallCount += 1;
+        counters.maxDrawCallsPerFrame = Math.max(counters.maxDrawCallsPerFrame, drawCallCount);
+        Reflect.apply(draw, this, args);
+      };
+    }
+    window.glCounters = counters;
   });
 }

@@ -7,14 +7,14 @@ export const muscleColors = {
   untrained: '#9AA6B8',
   high: '#8FF0FF',
   medium: '#4AA8FF',
-  low: '#5560E0',
+  low: '#7C86F5',
 } as const;
 export type MuscleColorName = keyof typeof muscleColors;
 
 /** The colour at the low end of each recovery status; `muscleColors` has the high end. */
 export const lowRecoveryColors = {
-  ready: '#8FDE7C',
-  recovering: '#FFA64F',
+  ready: '#66DE92',
+  recovering: '#FFB255',
   fatigued: '#F5485A',
 } as const;
 

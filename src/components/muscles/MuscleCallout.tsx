@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Stack, Text, Touchable } from '@/components/ui';
+import { Icon, Row, Text, Touchable, useIsCompact } from '@/components/ui';
 import { MUSCLE_LABELS, type Muscle } from '@/models/muscle';
 import { colors, FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -21,36 +21,38 @@ export function MuscleCallout({
   detail,
 }: MuscleCalloutProps): ReactElement {
   const navigation = useNavigation();
+  // On a narrow phone a second line of title would cover the shoulder.
+  const titleVariant = useIsCompact() ? 'detailStrong' : 'label';
   return (
     <Touchable
       aria-label={`Open ${MUSCLE_LABELS[muscle]}: ${value}, ${detail}`}
       onPress={() => navigation.navigate('MuscleDetail', { muscle })}
       style={[styles.callout, isSelected && styles.selected]}
     >
-      <Stack style={styles.text}>
-        <Text variant="label" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
-          {MUSCLE_LABELS[muscle]}{' '}
-          <Text variant="label" color={valueColor}>
-            {value}
-          </Text>
+      <Text variant={titleVariant} maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+        {MUSCLE_LABELS[muscle]}{' '}
+        <Text variant={titleVariant} color={valueColor}>
+          {value}
         </Text>
-        <Text variant="detail" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+      </Text>
+      <Row gap="none" justify="space-between">
+        <Text
+          variant="detail"
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          style={styles.detail}
+        >
           {detail}
         </Text>
-      </Stack>
-      <Icon name="chevron-right" size="sm" />
+        <Icon name="chevron-right" size="sm" />
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   callout: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,
     borderWidth: sizes.hairline,
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
-  text: { flexShrink: 1 },
+  detail: { flexShrink: 1, marginRight: spacing.xxs },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ImportPrompt } from '@/components/common/ImportPrompt';
@@ -9,7 +9,6 @@ import { calculateMuscleBalance } from '@/domain/muscles/balance';
 import { calculateMuscleStates } from '@/domain/muscles/muscleStates';
 import type { Muscle } from '@/models/muscle';
 import type { MuscleOverview } from '@/services/muscles';
-import { describeError } from '@/utils/errors';
 import { HOUR_MS } from '@/utils/time';
 
 import { BalanceSection } from './BalanceSection';
@@ -54,12 +53,6 @@ export function MuscleMap({ overview, scrollToBody }: MuscleMapProps): ReactElem
       : summarizeBalance(overview, balance);
   const calloutMuscle = selectedMuscle ?? summary.defaultMuscle;
 
-  const handleBodyError = useCallback((error: unknown) => {
-    setBodyError(
-      describeError(error, 'It couldn’t be drawn, but the list below has every muscle.'),
-    );
-  }, []);
-
   function chooseMuscle(muscle: Muscle): void {
     if (bodyError !== null) {
       navigation.navigate('MuscleDetail', { muscle });
@@ -98,13 +91,13 @@ export function MuscleMap({ overview, scrollToBody }: MuscleMapProps): ReactElem
             )
           }
           onSelect={setSelectedMuscle}
-          onError={handleBodyError}
+          onError={setBodyError}
         />
       ) : (
         <Banner
           icon="cube-off-outline"
           title="The 3D body isn’t available"
-          message={bodyError}
+          message={`${bodyError} The list below still works.`}
           action={{ label: 'Try again', onPress: () => setBodyError(null) }}
         />
       )}

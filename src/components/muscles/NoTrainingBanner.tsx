@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { FAMILIARITY_DAYS } from '@/domain/muscles/fatigue';
 
 export function NoTrainingBanner(): ReactElement {
   const navigation = useNavigation();
@@ -10,7 +9,7 @@ export function NoTrainingBanner(): ReactElement {
     <Banner
       icon="arm-flex-outline"
       tone="accent"
-      title={`No muscles logged in ${FAMILIARITY_DAYS} days`}
+      title="Nothing to recover from"
       message="Log a session, and the muscles you train light up here."
       action={{ label: 'Log one', onPress: () => navigation.navigate('LogSession') }}
     />

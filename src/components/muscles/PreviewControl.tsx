@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl, Stack, Text } from '@/components/ui';
+import { SegmentedControl, Stack, Text, useIsCompact } from '@/components/ui';
 import { formatRelativeDateTime } from '@/utils/format';
 import { HOUR_MS } from '@/utils/time';
 
-const PREVIEW_OPTIONS = [0, 12, 24, 48, 72].map((hours) => ({
-  value: hours,
-  label: hours === 0 ? 'Now' : `+${hours} h`,
-}));
+const PREVIEW_HOURS = [0, 12, 24, 48, 72];
 
 interface PreviewControlProps {
   now: number;
@@ -16,11 +13,16 @@ interface PreviewControlProps {
 }
 
 export function PreviewControl({ now, previewHours, onChange }: PreviewControlProps): ReactElement {
+  const sign = useIsCompact() ? '' : '+';
+  const options = PREVIEW_HOURS.map((hours) => ({
+    value: hours,
+    label: hours === 0 ? 'Now' : `${sign}${hours} h`,
+  }));
   return (
     <Stack gap="sm">
       <SegmentedControl
         accessibilityLabel="Preview recovery"
-        options={PREVIEW_OPTIONS}
+        options={options}
         value={previewHours}
         onChange={onChange}
       />

@@ -6,6 +6,7 @@ import { NeutralToneMapping } from 'three';
 import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
 import { BODY_ASSET_ID } from '@/data/bodyAsset';
+import { describeError } from '@/utils/errors';
 
 import { BodyLights } from './BodyLights';
 import { BodyModel, type BodyModelProps } from './BodyModel';
@@ -21,7 +22,7 @@ export interface BodyCanvasProps extends BodyModelProps {
   pickRef: Ref<PickMuscle>;
   /** Called when the model is loaded and the GL context exists. */
   onReady: () => void;
-  onLoadError: (error: unknown) => void;
+  onLoadError: (message: string) => void;
 }
 
 async function loadBodyGeometries(): Promise<BodyGeometries> {
@@ -44,7 +45,9 @@ export function BodyCanvas({
   const [geometries, setGeometries] = useState<BodyGeometries | null>(null);
 
   useEffect(() => {
-    loadBodyGeometries().then(setGeometries, onLoadError);
+    loadBodyGeometries().then(setGeometries, (error: unknown) =>
+      onLoadError(describeError(error, 'Its model couldn’t be loaded.')),
+    );
   }, [onLoadError]);
 
   useImperativeHandle(

@@ -36,7 +36,14 @@ export function BodyModel({
   const invalidate = useThree((state) => state.invalidate);
   const frameloop = useThree((state) => state.frameloop);
 
-  useEffect(() => () => fiberMaps.map.dispose(), [fiberMaps]);
+  // Android recreates the GL context on each visit; undisposed geometry would retain its renderer.
+  useEffect(
+    () => () => {
+      fiberMaps.map.dispose();
+      for (const geometry of Object.values(geometries)) geometry.dispose();
+    },
+    [fiberMaps, geometries],
+  );
   useEffect(() => rotation.subscribe(() => invalidate()), [rotation, invalidate]);
   // Requests made while the screen was hidden were dropped.
   useEffect(() => invalidate(), [frameloop, invalidate]);

@@ -22,8 +22,8 @@ interface BodyViewerProps extends BodyModelProps {
   legend: ReactNode;
   /** Receives null for a tap that hits no muscle. */
   onSelect: (muscle: Muscle | null) => void;
-  /** Called if the model or GL fails. It must have a stable identity. */
-  onError: (error: unknown) => void;
+  /** Receives the cause if the model or GL fails. It must have a stable identity. */
+  onError: (message: string) => void;
 }
 
 export function BodyViewer({
@@ -56,7 +56,7 @@ export function BodyViewer({
         >
           <View style={[size, styles.nonInteractive]}>
             <BodyBackdrop {...size} />
-            <ErrorBoundary onError={onError}>
+            <ErrorBoundary onError={() => onError('Your phone couldn’t start 3D graphics.')}>
               <LazyBodyCanvas
                 {...modelProps}
                 size={size}
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   nonInteractive: { pointerEvents: 'none' },
   spinner: { position: 'absolute' },
   hint: { position: 'absolute', top: spacing.sm, left: 0 },
-  callout: { position: 'absolute', top: 0, right: 0, maxWidth: '42%' },
+  callout: { position: 'absolute', top: 0, right: 0, maxWidth: '44%' },
   legend: { position: 'absolute', bottom: spacing.xs, left: 0 },
   sideButton: { position: 'absolute', bottom: spacing.xs, right: 0 },
 });

@@ -1,10 +1,11 @@
-import { Group, Mesh, Raycaster, Vector2 } from 'three';
+import { Box2, Matrix4, Mesh, Raycaster, Vector2 } from 'three';
 
 import { MUSCLES, type Muscle } from '@/models/muscle';
 
 import { createBodyCamera } from './bodyCamera';
 import { BODY_PARTS, type BodyGeometries } from './bodyGeometries';
 import type { ViewPoint, ViewSize } from './bodyTypes';
+import { cullTriangles } from './cullTriangles';
 
 /** In points: the first ring clears a groove, and the second forgives an imprecise finger. */
 const RING_RADII = [3, 9];
@@ -29,24 +30,33 @@ export function pickMuscle(
   size: ViewSize,
   point: ViewPoint,
 ): Muscle | null {
-  const model = new Group();
-  for (const part of BODY_PARTS) {
-    const mesh = new Mesh(geometries[part]);
-    mesh.name = part;
-    model.add(mesh);
-  }
-  model.rotation.y = yaw;
-  model.updateMatrixWorld();
-
+  const rayTargets = RAY_OFFSETS.map(
+    (offset) =>
+      new Vector2(
+        (2 * (point.x + offset.x)) / size.width - 1,
+        1 - (2 * (point.y + offset.y)) / size.height,
+      ),
+  );
   const camera = createBodyCamera(size.width / size.height);
+  const modelMatrix = new Matrix4().makeRotationY(yaw);
+  const modelViewProjection = camera.projectionMatrix
+    .clone()
+    .multiply(camera.matrixWorldInverse)
+    .multiply(modelMatrix);
+
+  // Without a JIT, one culling pass is much faster than testing every triangle against each ray.
+  const region = new Box2().setFromPoints(rayTargets);
+  const meshes = BODY_PARTS.map((part) => {
+    const mesh = new Mesh(cullTriangles(geometries[part], modelViewProjection, region));
+    mesh.name = part;
+    mesh.matrixWorld.copy(modelMatrix);
+    return mesh;
+  });
+
   const raycaster = new Raycaster();
-  for (const offset of RAY_OFFSETS) {
-    const deviceCoordinates = new Vector2(
-      (2 * (point.x + offset.x)) / size.width - 1,
-      1 - (2 * (point.y + offset.y)) / size.height,
-    );
-    raycaster.setFromCamera(deviceCoordinates, camera);
-    const [nearestHit] = raycaster.intersectObject(model);
+  for (const target of rayTargets) {
+    raycaster.setFromCamera(target, camera);
+    const [nearestHit] = raycaster.intersectObjects(meshes);
     const muscle = MUSCLES.find((name) => name === nearestHit?.object.name);
     if (muscle) return muscle;
   }

@@ -7,13 +7,17 @@ import type { ViewSize } from './bodyTypes';
 
 const WINDOW_HEIGHT_SHARE = 0.52;
 const MIN_HEIGHT = 320;
-const MAX_HEIGHT = 500;
+/** Leaves room beside the head for the callout and beside the feet for the legend. */
+const MAX_HEIGHT_PER_WIDTH = 1.25;
 
 /** Leaves the top of the list in view below the body. */
 export function useBodySize(): ViewSize {
-  const { width, height } = useWindowDimensions();
-  return {
-    width: Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg,
-    height: Math.round(clampNumber(height * WINDOW_HEIGHT_SHARE, MIN_HEIGHT, MAX_HEIGHT)),
-  };
+  const windowSize = useWindowDimensions();
+  const width = Math.min(windowSize.width, sizes.maxContentWidth) - 2 * spacing.lg;
+  const height = clampNumber(
+    windowSize.height * WINDOW_HEIGHT_SHARE,
+    MIN_HEIGHT,
+    width * MAX_HEIGHT_PER_WIDTH,
+  );
+  return { width, height: Math.round(height) };
 }

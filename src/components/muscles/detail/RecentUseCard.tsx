@@ -16,12 +16,18 @@ const FAMILIARITY_LABELS: Record<Familiarity, string> = {
   trained: 'Trained',
 };
 
+const FAMILIARITY_MEANINGS: Record<Familiarity, string> = {
+  new: 'This muscle isn’t used to the work, so it recovers slowly',
+  familiar: 'This muscle is getting used to the work',
+  trained: 'This muscle is used to the work and recovers quickly',
+};
+
 function describeFamiliarity({ familiarity, sessionCount28d }: MuscleState): string {
-  const meaning = `${FAMILIARITY_LABELS[familiarity]} means that fatigue halves about every ${HALF_LIFE_HOURS[familiarity]} hours`;
-  if (familiarity === 'trained') return `${meaning}, the fastest of the three levels.`;
+  const meaning = `${FAMILIARITY_MEANINGS[familiarity]}: its fatigue halves about every ${HALF_LIFE_HOURS[familiarity]} hours.`;
+  if (familiarity === 'trained') return meaning;
   const nextLevel = familiarity === 'new' ? 'familiar' : 'trained';
   const missingCount = FAMILIARITY_MIN_SESSIONS[nextLevel] - sessionCount28d;
-  return `${meaning}. With ${formatCount(missingCount, 'more session')} it takes ${HALF_LIFE_HOURS[nextLevel]}.`;
+  return `${meaning} It’s ${formatCount(missingCount, 'session')} short of ${FAMILIARITY_LABELS[nextLevel]}.`;
 }
 
 export function RecentUseCard({

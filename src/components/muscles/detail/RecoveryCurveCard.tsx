@@ -28,9 +28,7 @@ export function RecoveryCurveCard({ detail }: { detail: MuscleDetail }): ReactEl
     <Card gap="sm">
       <CardHeader caption="Recovery" />
       <Text variant="detail" color={selectedIndex === null ? undefined : 'text'}>
-        {selectedIndex === null
-          ? 'The past week, then the days ahead if you rest'
-          : describePoint(selectedIndex)}
+        {selectedIndex === null ? 'Past week, and ahead if you rest' : describePoint(selectedIndex)}
       </Text>
       <LineChart
         points={points}
@@ -41,7 +39,7 @@ export function RecoveryCurveCard({ detail }: { detail: MuscleDetail }): ReactEl
         yDomain={[0, 100]}
         yTicks={[0, RECOVERY_THRESHOLDS.recovering, READY_PCT, 100]}
         xTicks={[from, now, to]}
-        formatX={(x) => (x === now ? 'Now' : formatDate(toLocalDate(x), 'dayMonth'))}
+        formatX={(x) => (x === now ? 'Today' : formatDate(toLocalDate(x), 'dayMonth'))}
         formatY={(y) => `${y}%`}
         scrubbing={{ selectedIndex, onSelect: setSelectedIndex, describePoint }}
         accessibilityLabel={`Recovery curve: ${state.recoveryPct}% now, ready from ${READY_PCT}%`}
