@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -16,6 +16,7 @@ export async function restoreBackupFile(
   context: ServiceContext,
   filePath: string,
 ): Promise<string | null> {
+  if (!existsSync(filePath)) throw new UserError(`No such file: ${filePath}`);
   const file = {
     name: path.basename(filePath),
     sizeBytes: statSync(filePath).size,

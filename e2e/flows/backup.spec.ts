@@ -12,7 +12,7 @@ test('a backup survives deleting everything and a reload', async ({ page }) => {
   await clickControl(page, 'Delete all data');
   await clickControl(page, 'Delete everything');
   await expect(page.getByText('All data deleted')).toBeVisible();
-  await page.reload();
+  await openApp(page, 'calibrating');
   await chooseFile(page, 'Restore a backup', backup);
   await clickControl(page, 'Restore');
   await clickControl(page, 'Settings');

@@ -39,7 +39,7 @@ test('backup reminder and progress', async ({ page }) => {
     const settings = JSON.parse(localStorage.getItem(key)!);
     localStorage.setItem(key, JSON.stringify({ ...settings, lastBackupAt: Date.UTC(2026, 10, 2) }));
   });
-  await page.reload();
+  await openApp(page);
   await page.getByText('Back up your training').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'backup-reminder');
 

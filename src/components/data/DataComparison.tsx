@@ -9,9 +9,8 @@ import { formatDate, formatNumber } from '@/utils/format';
 const MEASURES: Record<string, (summary: DataSummary) => string> = {
   Sessions: ({ rowCounts }) => formatNumber(rowCounts.sessions),
   'Check-ins': ({ rowCounts }) => formatNumber(rowCounts.checkIns),
-  'Split days': ({ rowCounts }) => formatNumber(rowCounts.splitDays),
   'Health readings': ({ rowCounts }) => formatNumber(rowCounts.samples),
-  'Latest session': ({ latestSessionDate }) =>
+  'Last session': ({ latestSessionDate }) =>
     latestSessionDate === null ? 'None' : formatDate(latestSessionDate, 'withYear'),
 };
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import Papa from 'papaparse';
 
 import { createBackup } from '@/services/backup/createBackup';
 import { storedSettings } from '@/services/storedValues';
@@ -14,6 +14,7 @@ import {
   flushEffects,
   pressControl,
   renderApp,
+  selectOption,
 } from '@dev/testing/renderApp';
 
 let context: NodeContext;
@@ -22,17 +23,15 @@ beforeEach(async () => {
   context = await createPopulatedContext();
 });
 
-async function openSettings(): Promise<void> {
-  await renderApp(context);
-  fireEvent.press(screen.getByLabelText('Settings'));
+/** By label, because the manual-mode banner has a button with the same text. */
+async function pressSettingsButton(): Promise<void> {
+  fireEvent.press(await screen.findByLabelText('Settings'));
   await flushEffects();
 }
 
-async function selectOption(title: string, value: string): Promise<void> {
-  if (Platform.OS === 'ios') await pressControl(title);
-  fireEvent(screen.getAllByLabelText(title).at(-1)!, 'valueChange', value);
-  if (Platform.OS === 'ios') await pressControl('Done');
-  await flushEffects();
+async function openSettings(): Promise<void> {
+  await renderApp(context);
+  await pressSettingsButton();
 }
 
 async function pickTime(title: string, time: string): Promise<void> {
@@ -59,6 +58,37 @@ async function deleteEverything(): Promise<void> {
   await pressControl('Delete everything');
   await screen.findByText('All data deleted');
 }
+
+describe('in airplane mode', () => {
+  const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+  const originalGlobals = NETWORK_GLOBALS.map((name) => [name, Reflect.get(globalThis, name)]);
+  const accessNetwork = jest.fn(() => {
+    throw new Error('Network request failed');
+  });
+
+  beforeEach(() => {
+    for (const name of NETWORK_GLOBALS) Reflect.set(globalThis, name, accessNetwork);
+  });
+
+  afterEach(() => {
+    Object.assign(globalThis, Object.fromEntries(originalGlobals));
+  });
+
+  test('a session is logged, and the CSV export shares one row per session', async () => {
+    expect(globalThis.fetch).toBe(accessNetwork);
+    await renderApp(context);
+
+    await pressControl('Log');
+    await pressControl('Save session');
+    await pressControl('Done');
+    await pressSettingsButton();
+    const csv = await shareFile('Export CSV');
+
+    const rows = Papa.parse<{ Date: string }>(csv, { header: true }).data;
+    expect(rows.map((row) => row.Date)).toEqual(['2027-01-12', '2027-01-13', TODAY]);
+    expect(accessNetwork).not.toHaveBeenCalled();
+  });
+});
 
 test('backup, delete all and restore return the same sessions, check-ins and split', async () => {
   await openSettings();
