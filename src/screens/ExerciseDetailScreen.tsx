@@ -1,9 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { DataView } from '@/components/common/DataView';
+import { NotFoundState } from '@/components/common/NotFoundState';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ExerciseDetailContent } from '@/components/records/ExerciseDetailContent';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { useScreenData } from '@/hooks/useScreenData';
 import type { ScreenProps } from '@/navigation/types';
 import type { ServiceContext } from '@/services/context';
@@ -11,10 +12,7 @@ import { loadExerciseDetail } from '@/services/records';
 
 const SKELETON_HEIGHTS = [55, 400, 280];
 
-export function ExerciseDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'ExerciseDetail'>): ReactElement {
+export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>): ReactElement {
   const { exerciseId } = route.params;
   const state = useScreenData(
     useCallback((context: ServiceContext) => loadExerciseDetail(context, exerciseId), [exerciseId]),
@@ -26,13 +24,11 @@ export function ExerciseDetailScreen({
           detail ? (
             <ExerciseDetailContent detail={detail} />
           ) : (
-            <EmptyState
+            <NotFoundState
               illustration="call-merge"
               title="Exercise not found"
               message="It was removed, or merged into another exercise that now holds its sets."
-            >
-              <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
-            </EmptyState>
+            />
           )
         }
       </DataView>

@@ -1,9 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { DataView } from '@/components/common/DataView';
+import { NotFoundState } from '@/components/common/NotFoundState';
 import { StackHeader } from '@/components/common/StackHeader';
 import { SessionDetailContent } from '@/components/history/SessionDetailContent';
-import { Button, EmptyState, Row, Screen } from '@/components/ui';
+import { Button, Row, Screen } from '@/components/ui';
 import { createRepeatTemplate } from '@/domain/history/repeatTemplate';
 import { useScreenData } from '@/hooks/useScreenData';
 import type { ScreenProps } from '@/navigation/types';
@@ -52,13 +53,11 @@ export function SessionDetailScreen({
           detail ? (
             <SessionDetailContent detail={detail} onEdit={editSession} />
           ) : (
-            <EmptyState
+            <NotFoundState
               illustration="trash-can-outline"
               title="Session deleted"
               message="This session is no longer in your history."
-            >
-              <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
-            </EmptyState>
+            />
           )
         }
       </DataView>

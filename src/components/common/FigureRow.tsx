@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import {
   Figure,
   IconTile,
+  listRowStyles,
   Stack,
   Text,
   Touchable,
   useIsCompact,
   type IconName,
 } from '@/components/ui';
-import { sizes, spacing, type Tone } from '@/theme/tokens';
+import { spacing, type Tone } from '@/theme/tokens';
 
 interface FigureRowProps {
   icon?: IconName;
@@ -42,7 +43,7 @@ export function FigureRow({
 }: FigureRowProps): ReactElement {
   const isCompact = useIsCompact();
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={listRowStyles.row}>
       {icon && <IconTile name={icon} tone={tone} />}
       <Stack isFlexible gap="xxs">
         <View style={styles.titleRow}>
@@ -68,13 +69,6 @@ export function FigureRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.listRow,
-    paddingVertical: spacing.md,
-  },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -52,21 +52,21 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={listRowStyles.row}>{content}</View>;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={styles.row}
+      style={listRowStyles.row}
     >
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const listRowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

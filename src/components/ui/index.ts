@@ -12,7 +12,7 @@ export { Figure } from './Figure';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Keypad } from './Keypad';
-export { ListRow } from './ListRow';
+export { ListRow, listRowStyles } from './ListRow';
 export { ProgressBar } from './ProgressBar';
 export { RatingScale } from './RatingScale';
 export { Ring, SegmentedRing } from './Ring';
