@@ -12,7 +12,7 @@ export interface PickedLog {
   log: WorkoutLog;
 }
 
-export interface Refusal {
+interface Refusal {
   fileName: string;
   message: string;
 }

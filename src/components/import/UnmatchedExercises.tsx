@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ExercisePicker } from '@/components/exercises/ExercisePicker';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { Button, IconButton, ListRow, Row, Stack, Text } from '@/components/ui';
+import { truncateText } from '@/domain/import/cells';
 import { suggestSearchQuery } from '@/domain/import/searchSuggestion';
 import type { Exercise } from '@/models/exercise';
 import type { UnmatchedExercise } from '@/models/import';
@@ -11,6 +12,8 @@ import { formatCount, formatNumber } from '@/utils/format';
 /** The list is ordered by use, and a long log has hundreds of names that were used once. */
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 25;
+/** Leaves the sheet room for its results. */
+const MAX_TITLE_NAME_LENGTH = 40;
 
 interface UnmatchedExercisesProps {
   unmatchedExercises: readonly UnmatchedExercise[];
@@ -79,7 +82,7 @@ export function UnmatchedExercises({
       {openName !== null && (
         <ExercisePicker
           isOpen
-          title={`Match “${openName}”`}
+          title={`Match “${truncateText(openName, MAX_TITLE_NAME_LENGTH)}”`}
           initialQuery={suggestSearchQuery(openName)}
           onSelect={(exercise) => {
             onChange(openName, exercise);

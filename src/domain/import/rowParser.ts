@@ -15,7 +15,7 @@ export interface SetValues {
   hasDistance: boolean;
 }
 
-export interface InvalidCell {
+interface InvalidCell {
   invalidField: Field;
 }
 

@@ -130,12 +130,10 @@ export function normalizeSession(
     notes: truncateText(notes, MAX_NOTES_LENGTH),
   });
   const { now, birthYear } = options;
-  const session: Session = {
-    ...buildSession(fields, { id, origin: 'import', now, birthYear }),
-    isStartEstimated,
-    isDurationEstimated: loggedDurationMin === null,
-    importKey,
-  };
+  const session = buildSession(fields, { id, origin: 'import', now, birthYear });
+  session.isStartEstimated = isStartEstimated;
+  session.isDurationEstimated = loggedDurationMin === null;
+  session.importKey = importKey;
 
   const normalizedSets = normalizeSets(logged, options);
   const hasLongName = [logged.title, ...names].some((name) => name.length > MAX_NAME_LENGTH);

@@ -10,7 +10,7 @@ import { memoizeByKey } from '@/utils/memoize';
 import { createExerciseResolver } from './exerciseResolver';
 import { updateRecordFlags } from './recordFlags';
 
-export interface SessionEntry {
+interface SessionEntry {
   session: Session;
   topSets: readonly TopSetInput[];
 }
