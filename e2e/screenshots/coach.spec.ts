@@ -25,6 +25,16 @@ test('guidance when sick', async ({ page }) => {
   await saveScreenshot(page, 'guidance-sick', 1400);
 });
 
+test('coach cards and guidance after training', async ({ page }) => {
+  await openApp(page);
+  await clickControl(page, 'Log Pull');
+  await clickControl(page, 'Save session');
+  await clickControl(page, 'Done');
+  await saveScreenshot(page, 'coach-cards-done', 1400);
+  await clickControl(page, 'Guidance');
+  await saveScreenshot(page, 'guidance-done', 1400);
+});
+
 for (const [name, time] of [
   ['late', '21:30'],
   ['past-bedtime', '23:30'],

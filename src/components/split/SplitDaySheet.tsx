@@ -69,7 +69,17 @@ export function SplitDaySheet({
         footer={
           <Stack gap="sm">
             <FieldError message={errors.muscles?.[0]} />
-            <Button label="Done" onPress={handleSubmit} />
+            <Row isWrapping>
+              {onDelete && (
+                <Button
+                  label="Delete day"
+                  icon="trash-can-outline"
+                  variant="danger"
+                  onPress={() => setDialog('delete')}
+                />
+              )}
+              <Button label="Done" isFlexible onPress={handleSubmit} />
+            </Row>
           </Stack>
         }
       >
@@ -99,14 +109,6 @@ export function SplitDaySheet({
                 />
               </Row>
             </Stack>
-          )}
-          {onDelete && (
-            <Button
-              label="Delete day"
-              icon="trash-can-outline"
-              variant="danger"
-              onPress={() => setDialog('delete')}
-            />
           )}
         </ScrollView>
       </Sheet>

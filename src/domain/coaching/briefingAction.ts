@@ -27,8 +27,8 @@ export function getBriefingAction(
   if (!option) return null;
   const day = isTrainingDecision(decision) ? decision.day : null;
   const label = `Log ${day?.name ?? option.title.toLowerCase()}`;
-  // The form fills a whole split day from last time, which would bring a flagged muscle back.
-  if (!day || option.muscles.length < day.muscles.length)
+  // The form fills a whole split day from last time, which could bring a flagged muscle back.
+  if (!day || snapshot.day.checkIn?.flaggedMuscles.length)
     return { kind: 'logOption', label, option };
   const effort =
     decision.kind === 'lighter' ? { rpe: option.maxRpe, durationMin: option.durationMin } : {};

@@ -52,8 +52,7 @@ function getHeadline(
     case 'restMuscle':
       return `Rest your ${formatMuscleName(decision.limit.state.muscle)} today`;
     case 'lighter':
-      if (wakingDay.phase === 'pastBedtime')
-        return `${capitalizeText(dayName)} can wait until you’ve slept`;
+      if (wakingDay.phase === 'pastBedtime') return `Sleep first, or keep ${dayName} light`;
       return decision.cause === 'muscle' ? `Go easy on ${dayName}` : `Keep ${dayName} light`;
     default:
       return getPlannedHeadline(snapshot, decision.kind, dayName);

@@ -82,7 +82,7 @@ describe('guidance', () => {
     await pressControl('Guidance');
 
     await pressControl('Calves', 'checkbox');
-    await pressControl('Log 1 muscle');
+    await pressControl('Log chosen muscles');
 
     expect(await screen.findByRole('button', { name: 'Calves, primary' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Chest, primary' })).toBeNull();
@@ -128,7 +128,8 @@ describe('simulator', () => {
 
 describe('split editor', () => {
   async function openEditor(): Promise<void> {
-    await pressControl('Settings');
+    // The header's button precedes the manual-mode banner's.
+    fireEvent.press(screen.getAllByRole('button', { name: 'Settings' })[0]!);
     await pressControl(/Training split/);
   }
 

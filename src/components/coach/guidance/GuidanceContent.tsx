@@ -32,7 +32,7 @@ export function GuidanceContent({ snapshot, usualExercises }: GuidanceData): Rea
           isRecommended={isTrainingDay && index === 0}
         />
       ))}
-      <ReadyMusclesCard snapshot={snapshot} />
+      <ReadyMusclesCard snapshot={snapshot} isTrainingDay={isTrainingDay} />
       <RecoveringMusclesCard snapshot={snapshot} />
     </>
   );

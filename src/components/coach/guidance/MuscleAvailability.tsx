@@ -11,7 +11,10 @@ import { createMuscleRoles, MUSCLE_LABELS, MUSCLES, type Muscle } from '@/models
 import type { SessionTemplate } from '@/models/session';
 import type { TodaySnapshot } from '@/models/today';
 import { toggleItem } from '@/utils/collections';
-import { formatCount } from '@/utils/format';
+
+import { MuscleBadges } from './MuscleBadges';
+
+const RANKING_NOTE = `At least ${RECOVERY_THRESHOLDS.ready}% recovered: your plan first, then what you’ve trained least.`;
 
 function describeFirstReady(snapshot: TodaySnapshot): string {
   const [state] = listUnavailableMuscles(snapshot);
@@ -30,10 +33,7 @@ function ReadyMuscleChoice({ muscles }: { muscles: readonly Muscle[] }): ReactEl
   };
   return (
     <>
-      <Text variant="detail">
-        At least {RECOVERY_THRESHOLDS.ready}% recovered: your plan first, then what you’ve trained
-        least. Tap some to build your own session.
-      </Text>
+      <Text variant="detail">{RANKING_NOTE} Tap some to build your own session.</Text>
       <ChipGroup>
         {muscles.map((muscle) => (
           <Chip
@@ -47,7 +47,7 @@ function ReadyMuscleChoice({ muscles }: { muscles: readonly Muscle[] }): ReactEl
       </ChipGroup>
       {selectedMuscles.length > 0 && (
         <Button
-          label={`Log ${formatCount(selectedMuscles.length, 'muscle')}`}
+          label="Log chosen muscles"
           variant="secondary"
           onPress={() => navigation.navigate('LogSession', { template })}
         />
@@ -56,9 +56,26 @@ function ReadyMuscleChoice({ muscles }: { muscles: readonly Muscle[] }): ReactEl
   );
 }
 
-export function ReadyMusclesCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
+function ReadyMuscleList({ muscles }: { muscles: readonly Muscle[] }): ReactElement {
+  return (
+    <>
+      <Text variant="detail">{RANKING_NOTE}</Text>
+      <MuscleBadges muscles={muscles} />
+    </>
+  );
+}
+
+/** Only a training day invites the user to build a session. */
+export function ReadyMusclesCard({
+  snapshot,
+  isTrainingDay,
+}: {
+  snapshot: TodaySnapshot;
+  isTrainingDay: boolean;
+}): ReactElement {
   const muscles = rankReadyMuscles(snapshot);
   const hasReadyMuscles = muscles.length > 0;
+  const ReadyMuscles = isTrainingDay ? ReadyMuscleChoice : ReadyMuscleList;
   return (
     <Card gap="sm">
       <CardHeader caption="Ready muscles">
@@ -68,7 +85,7 @@ export function ReadyMusclesCard({ snapshot }: { snapshot: TodaySnapshot }): Rea
         />
       </CardHeader>
       {hasReadyMuscles ? (
-        <ReadyMuscleChoice muscles={muscles} />
+        <ReadyMuscles muscles={muscles} />
       ) : (
         <Text>{describeFirstReady(snapshot)}</Text>
       )}

@@ -6,11 +6,12 @@ import { Badge, Button, Card, Divider, IconTile, Row, Stack, Text } from '@/comp
 import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
 import { ACTIVITY_LABELS } from '@/models/activity';
 import type { SessionOption, UsualExercise } from '@/models/coaching';
-import { MUSCLE_LABELS } from '@/models/muscle';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { findMaxBy } from '@/utils/collections';
 import { formatDuration } from '@/utils/format';
 import { formatSet } from '@/utils/formatSets';
+
+import { MuscleBadges } from './MuscleBadges';
 
 function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement {
   const units = useSettingsStore((settings) => settings.units);
@@ -59,13 +60,7 @@ export function SessionOptionCard({
         </Stack>
       </Row>
       <Text>{reason}</Text>
-      {muscles.length > 0 && (
-        <Row isWrapping gap="xs">
-          {muscles.map((muscle) => (
-            <Badge key={muscle} label={MUSCLE_LABELS[muscle]} />
-          ))}
-        </Row>
-      )}
+      {muscles.length > 0 && <MuscleBadges muscles={muscles} />}
       {exercises.length > 0 && (
         <>
           <Divider />
