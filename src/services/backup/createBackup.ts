@@ -18,6 +18,14 @@ import { toLocalDate } from '@/utils/time';
 
 import { serializeBackup } from './backupText';
 
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** Encodes `text`, which copies it, only when its length leaves the answer open. */
+function exceedsSizeLimit(text: string): boolean {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_BACKUP_BYTES) return false;
+  return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
+}
+
 async function loadPayload(
   context: ServiceContext,
   onProgress?: ProgressListener,
@@ -48,7 +56,7 @@ export async function createBackup(
     throw new UserError('There’s nothing to back up yet. Log a session or check in first.');
 
   const text = await serializeBackup(context, payload);
-  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES)
+  if (exceedsSizeLimit(text))
     throw new UserError(
       `Your data is over the ${MAX_BACKUP_MEGABYTES} MB limit for a backup. Export it as JSON instead.`,
     );
