@@ -14,23 +14,30 @@ function joinClauses(factors: readonly ScoreFactor[]): string {
 }
 
 /** Names the factors on the score's side of 50 and, where it matters, one on the other side. */
-function describeFactors(factors: readonly ScoreFactor[], { score, band }: Readiness): string {
-  const notableFactors = factors
-    .filter((factor) => Math.abs(factor.points) >= NOTABLE_POINTS)
-    // Load is the one factor that today's training can change, so it is never left out.
-    .sort((left, right) => Number(right.key === 'load') - Number(left.key === 'load'));
+function describeFactors(
+  notableFactors: readonly ScoreFactor[],
+  { score, band }: Readiness,
+): string {
   const sign = score >= NORMAL_SCORE ? 1 : -1;
   const leadingFactors = notableFactors.filter((factor) => Math.sign(factor.points) === sign);
+  const [leadingFactor] = leadingFactors;
+  if (!leadingFactor) return joinClauses(notableFactors);
+
   const opposingFactor = notableFactors.find(
     (factor) => Math.sign(factor.points) !== sign && (band === 'moderate' || factor.key === 'load'),
   );
+  if (!opposingFactor) return joinClauses(leadingFactors);
+  // The side that decides the score comes after "but".
+  return `${opposingFactor.clause}, but ${leadingFactor.clause}`;
+}
 
-  if (opposingFactor && leadingFactors[0]) {
-    const [negative, positive] =
-      sign > 0 ? [opposingFactor, leadingFactors[0]] : [leadingFactors[0], opposingFactor];
-    return `${negative.clause}, but ${positive.clause}`;
-  }
-  return joinClauses(leadingFactors.length > 0 ? leadingFactors : factors);
+function listNotableFactors(factors: readonly ScoreFactor[]): ScoreFactor[] {
+  return (
+    factors
+      .filter((factor) => Math.abs(factor.points) >= NOTABLE_POINTS)
+      // Load is the one factor that today's training can change, so it is never left out.
+      .sort((left, right) => Number(right.key === 'load') - Number(left.key === 'load'))
+  );
 }
 
 /** Returns what limits the score's inputs, or null when they are complete enough to stand alone. */
@@ -55,13 +62,14 @@ export function describeScoreReason(snapshot: TodaySnapshot): string {
 
   const { score, band } = readiness;
   const factors = listScoreFactors(snapshot, readiness);
-  const clauses = describeFactors(factors, readiness);
+  const notableFactors = listNotableFactors(factors);
+  const clauses =
+    notableFactors.length > 0 ? describeFactors(notableFactors, readiness) : joinClauses(factors);
   const dataLimit = describeDataLimit(snapshot.day, score);
   if (dataLimit) return clauses ? `${dataLimit}: ${clauses}.` : `${dataLimit}.`;
   if (!clauses)
     return `Today’s data is thin, but nothing in it moves you far from a normal ${NORMAL_SCORE}.`;
 
-  const notableFactors = factors.filter((factor) => Math.abs(factor.points) >= NOTABLE_POINTS);
   const needsReassurance =
     band === 'moderate' &&
     notableFactors.length > 0 &&

@@ -43,6 +43,7 @@ export function SessionOptionCard({
 }: SessionOptionCardProps): ReactElement {
   const navigation = useNavigation();
   const { title, reason, activityType, muscles, durationMin, maxRpe, splitDayId } = option;
+  const typeLabel = ACTIVITY_LABELS[activityType];
   return (
     <Card>
       <Row gap="md">
@@ -55,7 +56,8 @@ export function SessionOptionCard({
             {isRecommended && <Badge label="Best fit" tone="green" />}
           </Row>
           <Text variant="detail">
-            {ACTIVITY_LABELS[activityType]} · {formatDuration(durationMin)} · up to RPE {maxRpe}
+            {typeLabel !== title && `${typeLabel} · `}
+            {formatDuration(durationMin)} · up to RPE {maxRpe}
           </Text>
         </Stack>
       </Row>

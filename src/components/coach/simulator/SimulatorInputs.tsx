@@ -13,6 +13,7 @@ import {
   Stack,
   Stepper,
   Text,
+  useIsCompact,
 } from '@/components/ui';
 import {
   selectActivityType,
@@ -66,6 +67,7 @@ export function SimulatorInputs({
   ...props
 }: SimulatorInputsProps & { conflict: string | null }): ReactElement {
   const { snapshot, input, onChange } = props;
+  const StepperLayout = useIsCompact() ? Stack : Row;
   return (
     <Card gap="sm">
       <Stack gap="xs">
@@ -77,7 +79,7 @@ export function SimulatorInputs({
         />
         {!isRestorativeType(input.activityType) && <MuscleChoice {...props} />}
       </Stack>
-      <Row isWrapping>
+      <StepperLayout gap="sm">
         <Stepper
           label="Duration"
           value={`${input.durationMin}`}
@@ -90,7 +92,7 @@ export function SimulatorInputs({
           unit="RPE"
           onStep={(direction) => onChange(stepRpe(input, direction))}
         />
-      </Row>
+      </StepperLayout>
       {conflict && (
         <Row>
           <Icon name="alert-circle-outline" size="sm" color="amber" />

@@ -70,6 +70,10 @@ test('manual mode names the check-in as the source', () => {
   );
 });
 
+test('without a score the briefing says so and follows the plan', () => {
+  expect(getText({})).toMatch(/^Push, as planned\. There’s no score yet/);
+});
+
 test('a load spike is named', () => {
   expect(getText({ sessions: buildSessions([1, 2, 3, 4, 14, 21, 28]) })).toContain(
     'your last 7 days held 2.3 times your usual load',
