@@ -66,6 +66,7 @@ test('log: first use, errors and a custom exercise', async ({ page }) => {
   await saveScreenshot(page, 'custom-exercises');
   await clickControl(page, /^Viking/);
   await clickControl(page, 'Merge into another exercise');
+  await saveScreenshot(page, 'custom-exercises-merge-target');
   await page.getByLabel('Search exercises').fill('overhead press');
   await clickControl(page, 'Overhead press');
   await saveScreenshot(page, 'custom-exercises-merge');

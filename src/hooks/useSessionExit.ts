@@ -10,7 +10,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { useAction } from './useAction';
 import { useAppContext } from './useAppContext';
 
-interface SessionExit {
+export interface SessionExit {
   saveInput: (input: SessionInput) => Promise<void>;
   isSaving: boolean;
   /** The user tried to leave with unsaved changes, by the close button or Android Back. */

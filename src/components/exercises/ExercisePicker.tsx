@@ -35,7 +35,7 @@ function OpenExercisePicker({
   const openEditor = isEditable ? setEditorSubject : undefined;
   return (
     <>
-      <Sheet title={title} isOpen isFullHeight onClose={onClose}>
+      <Sheet title={title} isOpen={editorSubject === null} isFullHeight onClose={onClose}>
         <DataView state={state} skeletonHeights={SKELETON_HEIGHTS}>
           {(library) => (
             <ExerciseSearch

@@ -39,7 +39,7 @@ export function DetailCards(form: FormProps): ReactElement {
             values={draft.equipment}
             onChange={(equipment) => changeValues({ equipment })}
           />
-          {!sections.isSportProminent && <SportRow {...form} />}
+          {sections.sportPosition === 'details' && <SportRow {...form} />}
         </ListCard>
       )}
       <Card gap="lg">

@@ -40,10 +40,10 @@ export function ExerciseList({
   );
 
   const adding = useAction(async (exercise: Exercise) => {
+    setIsPickerOpen(false);
     const { index, lastSets } = await loadLastSets(exercise.name);
     const existingIndex = findExerciseIndex(draft, exercise, index);
     const existingSets = draft.exercises[existingIndex]?.sets;
-    setIsPickerOpen(false);
     if (existingSets) {
       updateDraft((previous) => addSet(previous, existingIndex));
       activateField({ key: 'weight', exerciseIndex: existingIndex, setIndex: existingSets.length });

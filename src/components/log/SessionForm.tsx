@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/common/StackHeader';
-import { Button, Card, ConfirmDialog, EffortScale, Screen } from '@/components/ui';
+import { Card, EffortScale, Screen } from '@/components/ui';
 import { setDraftValues } from '@/domain/log/draftChanges';
 import {
   calculateDraftLoad,
@@ -21,6 +21,7 @@ import { spacing } from '@/theme/tokens';
 
 import { ActivityTypeChips } from './ActivityTypeChips';
 import { DetailCards } from './DetailCards';
+import { DiscardDialog } from './DiscardDialog';
 import { DraftBanner } from './DraftBanner';
 import { ExerciseList } from './ExerciseList';
 import { AnchorContext, useFieldScroll } from './FieldAnchor';
@@ -136,23 +137,7 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
           <DetailCards {...form} />
         </View>
       </AnchorContext>
-      <ConfirmDialog
-        isOpen={exit.isConfirmingExit}
-        title={isEditing ? 'Discard your changes?' : 'Discard this session?'}
-        message={
-          isEditing
-            ? 'The session will stay as it was.'
-            : 'It hasn’t been saved. A draft waits for you the next time you tap Log.'
-        }
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={exit.discardDraftAndExit}
-        onCancel={exit.cancelExit}
-      >
-        {!isEditing && (
-          <Button label="Keep as draft" variant="secondary" onPress={exit.keepDraftAndExit} />
-        )}
-      </ConfirmDialog>
+      <DiscardDialog exit={exit} isEditing={isEditing} />
     </Screen>
   );
 }

@@ -44,7 +44,8 @@ export function SetRow({
       >
         <Stepper
           label={getLabel(key)}
-          value={draftSet[key] || EMPTY_VALUE}
+          // No dash for an empty value: it would look like a second minus button.
+          value={draftSet[key]}
           unit={getFieldUnit(key, draftSet[key], unit)}
           isActive={activeKey === key}
           isInvalid={errors.has(getId(key))}

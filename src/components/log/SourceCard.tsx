@@ -21,7 +21,7 @@ export function SourceCard(form: FormProps): ReactElement | null {
   }));
 
   const rows = [
-    sections.isSportProminent && <SportRow key="sport" {...form} />,
+    sections.sportPosition === 'first' && <SportRow key="sport" {...form} />,
     sections.hasSplitDay && dayOptions.length > 0 && (
       <SelectRow
         key="splitDay"

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { SelectRow, type Option } from '@/components/ui';
+import { selectSport } from '@/domain/log/draftSport';
 import { listSports } from '@/domain/log/formSections';
-import { selectSport } from '@/domain/log/suggestions';
 import { SPORT_DEFINITIONS, type Sport } from '@/models/sport';
 
 import type { FormProps } from './formProps';

@@ -44,12 +44,14 @@ export function Stepper({
       gap="none"
       style={[styles.stepper, isActive && styles.active, isInvalid && styles.invalid]}
     >
-      <IconButton
-        icon="minus"
-        accessibilityLabel={`Decrease ${label}`}
-        isPlain
-        onPress={() => handleStep(-1)}
-      />
+      <View style={styles.aboveValue}>
+        <IconButton
+          icon="minus"
+          accessibilityLabel={`Decrease ${label}`}
+          isPlain
+          onPress={() => handleStep(-1)}
+        />
+      </View>
       {onPressValue ? (
         <Touchable aria-label={spokenValue} onPress={onPressValue} style={styles.value}>
           {figure}
@@ -87,6 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     // Extends behind the buttons' blank margins, so that two steppers fit side by side.
     marginHorizontal: -spacing.md,
-    zIndex: -1,
   },
+  aboveValue: { zIndex: 1 },
 });

@@ -7,7 +7,7 @@ import {
 } from '@/models/exercise';
 import { createMuscleRoles, listMuscles, type MuscleRoles } from '@/models/muscle';
 
-interface ExerciseDefaults {
+export interface ExerciseDefaults {
   muscles: MuscleRoles;
   patterns: MovementPattern[];
   equipment: Equipment[];

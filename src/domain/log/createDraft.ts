@@ -62,7 +62,7 @@ function getTemplateValues(template: SessionTemplate, unit: WeightUnit): Partial
     avgHr: avgHr ? toNumericText(avgHr) : undefined,
     energyKcal: energyKcal ? toNumericText(energyKcal) : undefined,
     exercises: topSets && toDraftExercises(topSets, unit),
-    // Muscles of the template's own choosing are not the planned day, so its sets do not apply.
+    // A template that names muscles but no day is not the planned day, so takes none of its sets.
     splitDayId: template.splitDayId ?? (template.muscles ? null : template.splitDayId),
   };
   return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
@@ -111,11 +111,12 @@ export function repeatSession(
   });
 }
 
-/** Returns the recent sessions, those of the draft's type first and otherwise newest first. */
+/** Returns the recent sessions, those of the draft's day and then its type first. */
 export function listRepeatableSessions(
-  { activityType }: SessionDraft,
+  { activityType, splitDayId }: SessionDraft,
   { recentSessions }: SessionFormData,
 ): SessionWithSets[] {
   const sameType = recentSessions.filter((session) => session.activityType === activityType);
-  return [...new Set([...sameType, ...recentSessions])];
+  const sameDay = sameType.filter((session) => session.splitDayId === splitDayId);
+  return [...new Set([...sameDay, ...sameType, ...recentSessions])];
 }

@@ -1,4 +1,7 @@
-import { combineExerciseDefaults } from '@/domain/exercises/exerciseDefaults';
+import {
+  combineExerciseDefaults,
+  type ExerciseDefaults,
+} from '@/domain/exercises/exerciseDefaults';
 import type { ExerciseIndex } from '@/domain/exercises/exerciseIndex';
 import type { Exercise } from '@/models/exercise';
 import { createMuscleRoles, listMuscles, type MuscleRoles } from '@/models/muscle';
@@ -54,7 +57,7 @@ export function removeExercise(
   exerciseIndex: number,
   index: ExerciseIndex,
 ): SessionDraft {
-  const getDefaults = (entries: readonly DraftExercise[]) =>
+  const getDefaults = (entries: readonly DraftExercise[]): ExerciseDefaults =>
     combineExerciseDefaults(entries.flatMap(({ name }) => index.findByName(name) ?? []));
   const exercises = draft.exercises.filter((_, position) => position !== exerciseIndex);
   const before = getDefaults(draft.exercises);

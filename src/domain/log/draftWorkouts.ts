@@ -12,6 +12,7 @@ import { findMaxBy } from '@/utils/collections';
 import { parseNumericText, toNumericText } from '@/utils/numericText';
 
 import { setDraftValues } from './draftChanges';
+import { selectSport } from './draftSport';
 import { LOGGING_DELAY_MS, resolveDraftStart } from './draftTime';
 
 export function listCompatibleWorkouts(
@@ -41,11 +42,13 @@ export function getWorkoutValues(workout: HealthWorkout): Partial<DraftValues> {
   };
 }
 
-/** Takes the workout's times, and its heart rate and energy where the draft has none. */
+/** Takes the workout's times and sport, and its heart rate and energy where the draft has none. */
 export function attachDraftWorkout(draft: SessionDraft, workout: HealthWorkout): SessionDraft {
   const detachedWorkoutIds = draft.detachedWorkoutIds.filter((id) => id !== workout.id);
+  const isNewSport =
+    workout.sport !== draft.sport && getWorkoutType(workout) === draft.activityType;
   return setDraftValues(
-    { ...draft, detachedWorkoutIds },
+    { ...(isNewSport ? selectSport(draft, workout.sport) : draft), detachedWorkoutIds },
     {
       ...getWorkoutValues(workout),
       avgHr: draft.avgHr || toNumericText(workout.avgHr),

@@ -9,8 +9,8 @@ export interface FormSections {
   hasSplitDay: boolean;
   /** Average heart rate and energy. */
   hasHeartRate: boolean;
-  /** The sport defines the session, so it is chosen first and not among the details. */
-  isSportProminent: boolean;
+  /** `first` where the sport defines the session; `none` where the type has only one. */
+  sportPosition: 'first' | 'details' | 'none';
 }
 
 /** Editing also shows whatever `storedSession` holds beyond its type, so a save drops nothing. */
@@ -24,12 +24,15 @@ export function getFormSections(
   const hasStoredExercises = Boolean(
     stored?.topSets.length || stored?.patterns.length || stored?.equipment.length,
   );
+  const resistanceSportPosition = listSports(activityType).length > 1 ? 'details' : 'none';
   return {
     hasExercises: isResistance || isHybrid || hasStoredExercises,
     hasSplitDay: isResistance || isHybrid || Boolean(stored?.splitDayId),
     hasHeartRate:
-      activityType === 'cardio' || isHybrid || Boolean(stored?.avgHr ?? stored?.energyKcal),
-    isSportProminent: !isResistance,
+      activityType === 'cardio' ||
+      isHybrid ||
+      Boolean(storedSession?.avgHr ?? storedSession?.energyKcal),
+    sportPosition: isResistance ? resistanceSportPosition : 'first',
   };
 }
 

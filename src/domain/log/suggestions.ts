@@ -1,15 +1,15 @@
 import { getWorkoutType } from '@/domain/training/workoutMatching';
 import type { ActivityType } from '@/models/activity';
-import { createMuscleRoles, type MuscleRoles } from '@/models/muscle';
+import { createMuscleRoles } from '@/models/muscle';
 import type { SessionWithSets } from '@/models/session';
 import type { DraftValues, SessionDraft } from '@/models/sessionDraft';
 import type { SessionFormData } from '@/models/sessionForm';
 import type { WeightUnit } from '@/models/settings';
-import { SPORT_DEFINITIONS, type Sport } from '@/models/sport';
 import { toNumericText } from '@/utils/numericText';
 
 import { setDraftValues, suggestDraftValues } from './draftChanges';
 import { toDraftExercises } from './draftSets';
+import { getSportMuscles } from './draftSport';
 import { findRecentWorkout, getWorkoutValues, listCompatibleWorkouts } from './draftWorkouts';
 import { getFormSections } from './formSections';
 
@@ -62,10 +62,6 @@ export function getRepeatedValues(
   };
 }
 
-function getSportMuscles(sport: Sport | null): MuscleRoles {
-  return createMuscleRoles([], sport ? SPORT_DEFINITIONS[sport].supportingMuscles : []);
-}
-
 function findLastDaySession(
   data: SessionFormData,
   splitDayId: string | null,
@@ -115,7 +111,8 @@ function getRecentWorkoutValues(draft: SessionDraft, data: SessionFormData): Par
   return {
     ...getWorkoutValues(workout),
     ...(isSameType && { sport: workout.sport }),
-    ...(draft.activityType === 'cardio' && { muscles: getSportMuscles(workout.sport) }),
+    ...(isSameType &&
+      draft.activityType === 'cardio' && { muscles: getSportMuscles(workout.sport) }),
   };
 }
 
@@ -158,11 +155,4 @@ export function selectSplitDay(
   const day = data.splitDays.find(({ id }) => id === splitDayId);
   const needsMuscles = day && Object.keys(draft.muscles).length === 0;
   return needsMuscles ? { ...changed, muscles: createMuscleRoles(day.muscles) } : changed;
-}
-
-/** A cardio sport also sets the muscles. */
-export function selectSport(draft: SessionDraft, sport: Sport | null): SessionDraft {
-  const changed = setDraftValues(draft, { sport });
-  if (draft.activityType !== 'cardio') return changed;
-  return { ...changed, muscles: getSportMuscles(sport) };
 }
