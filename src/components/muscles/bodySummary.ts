@@ -19,7 +19,7 @@ export interface MuscleFacts {
 }
 
 /** What the header and the body show in one mode of the Muscles screen. */
-export interface BodySummary {
+interface BodySummary {
   caption: string;
   coloring: MuscleColoring;
   legend: MuscleColorName[];

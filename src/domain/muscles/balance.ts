@@ -8,9 +8,9 @@ const UPPER_MUSCLES = [...PUSH_MUSCLES, ...PULL_MUSCLES];
 const LOWER_MUSCLES: readonly Muscle[] = ['glutes', 'quads', 'hamstrings', 'adductors', 'calves'];
 
 /** The third of the largest share in which a muscle's share lies. */
-export type VolumeLevel = 'high' | 'medium' | 'low';
+type VolumeLevel = 'high' | 'medium' | 'low';
 
-export interface MuscleShare {
+interface MuscleShare {
   muscle: Muscle;
   /** Of all 28-day muscle load, from 0 to 1. */
   share: number;

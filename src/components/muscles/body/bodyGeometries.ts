@@ -4,7 +4,7 @@ import { MUSCLES, type Muscle } from '@/models/muscle';
 import { mapToRecord } from '@/utils/collections';
 
 /** `body` is everything that belongs to no muscle, including the grooves between muscles. */
-export type BodyPart = Muscle | 'body';
+type BodyPart = Muscle | 'body';
 export const BODY_PARTS: readonly BodyPart[] = ['body', ...MUSCLES];
 
 export type BodyGeometries = Record<BodyPart, BufferGeometry>;
