@@ -6,22 +6,20 @@ import type { Sql } from './connection';
 import { SESSIONS_TABLE } from './sessionRepository';
 import { selectRows } from './table';
 
-/** Returns the latest sessions that fatigued `muscle` and started by `now`, newest first. */
+/** Returns the latest sessions that fatigued `muscle` and started in the interval, newest first. */
 export function selectMuscleSessions(
   sql: Sql,
   muscle: Muscle,
-  now: number,
+  { start, end }: Interval,
   limit: number,
 ): Promise<Session[]> {
-  // SQLite uses a partial index only if the query repeats its condition with the same literals.
   return selectRows(
     sql,
     SESSIONS_TABLE,
-    `INDEXED BY sessions_with_${muscle}
-     WHERE instr(muscles, '"${muscle}"') AND activityType NOT IN ('mobility', 'cooldown')
-       AND start <= ?
+    `WHERE start BETWEEN ? AND ? AND instr(muscles, ?)
+       AND activityType NOT IN ('mobility', 'cooldown')
      ORDER BY start DESC LIMIT ?`,
-    [now, limit],
+    [start, end, JSON.stringify(muscle), limit],
   );
 }
 

@@ -13,13 +13,15 @@ import { countMuscleSets, type MuscleSetCounts } from '@/domain/muscles/setCount
 import type { Muscle, MuscleState } from '@/models/muscle';
 import type { Session } from '@/models/session';
 import type { TodaySnapshot } from '@/models/today';
-import { addDays } from '@/utils/time';
+import { addDays, DAY_MS } from '@/utils/time';
 
 import type { ServiceContext } from './context';
 import { readExerciseIndex } from './exerciseIndex';
 import { loadToday } from './today';
 
 const RECENT_SESSION_COUNT = 5;
+/** Bounds the scan for a muscle that is rarely or never trained. */
+const RECENT_SESSION_WINDOW_MS = 365 * DAY_MS;
 
 export interface MuscleOverview extends Pick<TodaySnapshot, 'now' | 'sessions' | 'muscles'> {
   sets28d: MuscleSetCounts;
@@ -37,7 +39,7 @@ export interface MuscleDetail {
   /** The planned day, if this muscle limits it. */
   limitedDayName: string | null;
   curve: RecoveryPoint[];
-  /** Newest first, of any age. */
+  /** From the last year, newest first. */
   recentSessions: Session[];
   /** The effect of the first of `recentSessions`. */
   lastImpact: SessionImpact | null;
@@ -89,7 +91,12 @@ export async function loadMuscleDetail(
     await loadMuscleOverview(context);
   const state = muscles[muscle];
   return context.database.read(async (sql) => {
-    const recentSessions = await selectMuscleSessions(sql, muscle, now, RECENT_SESSION_COUNT);
+    const recentSessions = await selectMuscleSessions(
+      sql,
+      muscle,
+      { start: now - RECENT_SESSION_WINDOW_MS, end: now },
+      RECENT_SESSION_COUNT,
+    );
     const [lastSession] = recentSessions;
     return {
       now,

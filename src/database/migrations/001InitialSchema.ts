@@ -1,13 +1,3 @@
-// A copy of MUSCLES, because a released migration never changes.
-const INDEXED_MUSCLES = `chest front_delts side_delts rear_delts biceps triceps forearms upper_back
-  lats lower_back abs obliques glutes quads hamstrings adductors calves neck`.split(/\s+/);
-
-// One partial index per muscle finds its latest sessions, however old they are.
-const MUSCLE_INDEXES = INDEXED_MUSCLES.map(
-  (muscle) => `CREATE INDEX sessions_with_${muscle} ON sessions (start)
-  WHERE instr(muscles, '"${muscle}"') AND activityType NOT IN ('mobility', 'cooldown');`,
-).join('\n');
-
 // Column names equal the model's field names. Lists and muscle roles are JSON columns, because
 // they are always read with their row.
 export const INITIAL_SCHEMA = `
@@ -58,7 +48,6 @@ CREATE INDEX sessions_by_start ON sessions (start, id);
 CREATE INDEX sessions_by_date ON sessions (localDate, load);
 CREATE INDEX sessions_by_update ON sessions (updatedAt);
 CREATE INDEX sessions_by_split_day ON sessions (splitDayId, splitAssignedAt);
-${MUSCLE_INDEXES}
 
 CREATE TABLE top_sets (
   sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,

@@ -46,7 +46,7 @@ export function MuscleDetailContent({ detail }: { detail: MuscleDetail }): React
       ) : (
         <EmptyState
           illustration="chart-bell-curve-cumulative"
-          title="No sessions yet"
+          title="No recent sessions"
           message="Log a session that works this muscle to see its recovery curve, sets and familiarity."
         >
           <Button label="Log a session" onPress={logSession} />

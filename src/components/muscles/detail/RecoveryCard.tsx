@@ -45,7 +45,7 @@ export function RecoveryCard({ detail }: { detail: MuscleDetail }): ReactElement
           <Text variant="detail">
             {lastSession
               ? `Last trained ${formatRelativeDate(lastSession.localDate, toLocalDate(now))}`
-              : 'Not trained yet'}
+              : 'Not trained in the last year'}
           </Text>
           {limitedDayName !== null && (
             <Text variant="detailStrong" color="accent">
