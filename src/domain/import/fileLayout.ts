@@ -33,17 +33,17 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 export const ENCODING_ADVICE = 'Export it again from the app, or save it as “CSV UTF-8”.';
 
 function findColumnIndexes(format: LogFormat, keywords: readonly string[]): Header['indexes'] {
-  const indexes: Header['indexes'] = {};
+  const indexes = new Map<Field, number>();
   for (const [field, names] of Object.entries(format.columns)) {
     const fieldKeywords = names.map(foldKeyword);
     const index = keywords.findIndex((keyword) => fieldKeywords.includes(keyword));
-    if (index >= 0) indexes[field as Field] = index;
+    if (index >= 0) indexes.set(field as Field, index);
   }
   return indexes;
 }
 
 function countKnownColumns({ header }: FileLayout): number {
-  return Object.keys(header.indexes).length;
+  return header.indexes.size;
 }
 
 /** Returns the layouts of the first line that reads as a header with any delimiter and format. */
@@ -92,9 +92,9 @@ function assertCsvText(text: string): void {
 }
 
 function assertRequiredColumns({ format, header: { indexes } }: FileLayout): void {
-  const hasWeight = WEIGHT_FIELDS.some((field) => indexes[field] !== undefined);
+  const hasWeight = WEIGHT_FIELDS.some((field) => indexes.has(field));
   const fields: readonly Field[] = [...format.requiredFields, ...(hasWeight ? [] : WEIGHT_FIELDS)];
-  const missingField = fields.find((field) => indexes[field] === undefined);
+  const missingField = fields.find((field) => !indexes.has(field));
   if (missingField === undefined) return;
   throw new UserError(
     `This looks like a ${format.source} export, but it has no “${format.columns[missingField]?.[0]}” column. Export it again from the app.`,

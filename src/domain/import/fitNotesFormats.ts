@@ -20,7 +20,8 @@ const SET_COLUMNS: LogFormat['columns'] = {
  * spreadsheet pads the header and the other rows to that width, which hides the surplus.
  */
 function joinExerciseCells(cells: string[], { names, indexes }: Header): string[] {
-  const { exercise = 0, category } = indexes;
+  const exercise = indexes.get('exercise') ?? 0;
+  const category = indexes.get('category');
   if (category !== exercise + 1) return cells;
   const surplusCount = Math.max(0, cells.length - names.length);
   for (let shift = surplusCount; shift === surplusCount || names.at(-1) === ''; shift++) {

@@ -21,6 +21,10 @@ export class LogCollector {
   private readonly skippedRowCounts = mapToRecord(SKIP_REASONS, () => 0);
   private readonly timestampsByText = new Map<string, Timestamp | null>();
   private readonly getTimestamp = memoizeByKey(parseTimestamp, this.timestampsByText);
+  private readonly getHints = memoizeByKey(
+    (): ExerciseHints => ({ category: '', hasDistance: false, hasWeight: false }),
+    this.hintsByExercise,
+  );
   private readonly getCleanName = memoizeByKey(cleanName);
   /** Letter case and punctuation do not make another workout. */
   private readonly getTitleKey = memoizeByKey(normalizeExerciseName);
@@ -36,7 +40,7 @@ export class LogCollector {
   }
 
   private readonly getCell: CellReader = (field) => {
-    const index = this.layout.header.indexes[field];
+    const index = this.layout.header.indexes.get(field);
     return index === undefined ? '' : (this.cells[index]?.trim() ?? '');
   };
 
@@ -106,7 +110,7 @@ export class LogCollector {
   private rejectCell(field: Field): void {
     const { names, indexes } = this.layout.header;
     const value = truncateText(this.getCell(field), MAX_QUOTED_LENGTH);
-    const column = names[indexes[field] ?? 0];
+    const column = names[indexes.get(field) ?? 0];
     this.rejectRow(`has ${value === '' ? 'nothing' : `“${value}”`} in the ${column} column`);
   }
 
@@ -142,15 +146,10 @@ export class LogCollector {
   }
 
   private addHints(exercise: string, { hasDistance, weight }: SetValues): void {
-    const hints = this.hintsByExercise.get(exercise) ?? {
-      category: '',
-      hasDistance,
-      hasWeight: false,
-    };
+    const hints = this.getHints(exercise);
     hints.category ||= this.getCell('category');
     hints.hasDistance ||= hasDistance;
     hints.hasWeight ||= weight !== 0;
-    this.hintsByExercise.set(exercise, hints);
   }
 
   private addWorkingRow(session: LoggedSession, exercise: string, values: SetValues): void {

@@ -32,7 +32,7 @@ export type RowKind = 'working' | 'warmUp' | 'rest' | 'note' | 'notStarted';
 export interface Header {
   /** As written, with any empty names that a spreadsheet appended. */
   names: readonly string[];
-  indexes: Partial<Record<Field, number>>;
+  indexes: ReadonlyMap<Field, number>;
   delimiter: string;
 }
 

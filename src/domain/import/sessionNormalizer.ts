@@ -4,10 +4,10 @@ import type { ActivityType } from '@/models/activity';
 import { MAX_NAME_LENGTH, type Exercise } from '@/models/exercise';
 import type { Adjustment, DateOrder } from '@/models/import';
 import {
-  createSessionInput,
   MAX_NOTES_LENGTH,
   SESSION_LIMITS,
   type Session,
+  type SessionFields,
   type TopSetInput,
 } from '@/models/session';
 import type { WeightUnit } from '@/models/settings';
@@ -120,15 +120,26 @@ export function normalizeSession(
   const exercises = names.map(options.getExercise);
   const loggedDurationMin = getLoggedDurationMin(dated, options.dateOrder);
   const notes = [...logged.notes].join('\n');
-  const { topSets: _topSets, ...fields } = createSessionInput({
-    ...combineExerciseDefaults(exercises.map(({ exercise }) => exercise)),
+  const { muscles, patterns, equipment } = combineExerciseDefaults(
+    exercises.map(({ exercise }) => exercise),
+  );
+  const fields: SessionFields = {
     activityType: combineActivityTypes(exercises.map(({ activityType }) => activityType)),
     name: truncateText(logged.title, MAX_NAME_LENGTH),
     start,
     durationMin: loggedDurationMin ?? estimateDurationMin(logged),
     rpe: logged.setRpes.length > 0 ? Math.round(calculateMean(logged.setRpes)) : null,
     notes: truncateText(notes, MAX_NOTES_LENGTH),
-  });
+    muscles,
+    patterns,
+    equipment,
+    sport: null,
+    feel: null,
+    avgHr: null,
+    energyKcal: null,
+    healthWorkoutId: null,
+    splitDayId: null,
+  };
   const { now, birthYear } = options;
   const session = buildSession(fields, { id, origin: 'import', now, birthYear });
   session.isStartEstimated = isStartEstimated;
