@@ -19,7 +19,7 @@ export interface LineChartAxes {
   minYSpan?: number;
   /** Default to the ends and the centre of the domain. */
   xTicks?: readonly number[];
-  /** Ascending. Default to about three round values. */
+  /** Ascending. Default to a few round values. */
   yTicks?: readonly number[];
   formatX: (x: number) => string;
   formatY: (y: number) => string;
@@ -35,7 +35,7 @@ interface LineChartLayout {
 
 /** Room for the marker and half a y label at the edges of the plot. */
 const PLOT_INSET = { x: spacing.sm, y: spacing.md };
-const Y_TICK_COUNT = 3;
+const Y_TICK_SPACING = 50;
 /** Digits are shorter than their line, so two lines may overlap a little. */
 const MIN_LABEL_DISTANCE = 0.7 * LABEL_HEIGHT;
 
@@ -75,7 +75,7 @@ export function calculateLineChartLayout(
     PLOT_INSET.y,
   ]);
   const yLabels = separateLabels(
-    buildLabels(axes.yTicks ?? y.ticks(Y_TICK_COUNT), axes.formatY, y),
+    buildLabels(axes.yTicks ?? y.ticks(Math.round(plotHeight / Y_TICK_SPACING)), axes.formatY, y),
   );
 
   const plotWidth = width - getYAxisWidth(yLabels.map((label) => label.text));
