@@ -71,7 +71,7 @@ export function EffortScale({ value, onChange, onClear }: EffortScaleProps): Rea
       </CardHeader>
       <Row
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={LABEL}
         aria-valuemin={MIN_RPE}
         aria-valuemax={MAX_RPE}

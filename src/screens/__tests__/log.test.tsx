@@ -34,7 +34,7 @@ async function pressControls(...names: (string | RegExp)[]): Promise<void> {
 
 function selectRpe(rpe: number): void {
   fireEvent.press(
-    within(screen.getByRole('slider', { name: 'Session effort' })).getByText(`${rpe}`),
+    within(screen.getByRole('adjustable', { name: 'Session effort' })).getByText(`${rpe}`),
   );
 }
 
@@ -160,7 +160,7 @@ describe('saving', () => {
 test('a screen reader adjusts the effort as one control', async () => {
   await openForm();
   selectRpe(7);
-  const slider = screen.getByRole('slider', { name: 'Session effort' });
+  const slider = screen.getByRole('adjustable', { name: 'Session effort' });
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(slider).toHaveAccessibilityValue({ text: 'RPE 8 · Very hard' });
 });
