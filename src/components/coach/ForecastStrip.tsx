@@ -114,7 +114,7 @@ export function ForecastStrip({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Readiness by hour until bedtime"
         aria-valuetext={`${spokenHour.score} at ${formatTime(spokenHour.start)}`}
         accessibilityActions={ADJUST_ACTIONS}

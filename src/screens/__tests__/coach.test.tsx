@@ -53,7 +53,7 @@ test('adjusting the forecast shows the next hour’s value', async () => {
   await renderScoredApp();
 
   fireEvent(
-    await screen.findByRole('slider', { name: /Readiness by hour/ }),
+    await screen.findByRole('adjustable', { name: /Readiness by hour/ }),
     'accessibilityAction',
     { nativeEvent: { actionName: 'increment' } },
   );
