@@ -52,7 +52,7 @@ export interface FeelPoint {
 export type Agreement =
   'tooFewCheckIns' | 'constantFeel' | 'constantScore' | 'close' | 'loose' | 'none' | 'opposite';
 
-export interface InsightGroup {
+interface InsightGroup {
   mean: number;
   dayCount: number;
 }
