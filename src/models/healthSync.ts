@@ -14,6 +14,8 @@ export const syncRecordSchema = z.object({
   completedAt: instantSchema.nullable().default(null),
   /** When each kind last returned data. An empty read leaves it, so a late grant reads everything. */
   lastDataReadAt: z.partialRecord(syncKindSchema, instantSchema).default({}),
+  /** Workouts that start before this instant are unread, because a quota error ended their read. */
+  workoutBackfillEnd: instantSchema.nullable().default(null),
   /** The end of the newest record of any kind that this sync returned. */
   newestRecordAt: instantSchema.nullable().default(null),
   failures: z
@@ -33,6 +35,11 @@ export type HealthStatus =
   /** Nothing recent arrived; on iOS this is also how a denial appears. */
   | 'noData'
   | 'failed';
+
+export interface SyncOutcome {
+  status: HealthStatus;
+  record: SyncRecord;
+}
 
 /** The newest stored value of one health kind. */
 export interface LatestReading {

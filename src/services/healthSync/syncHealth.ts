@@ -7,17 +7,16 @@ import type { Interval } from '@/models/time';
 import { HealthReadError } from '@/platform/health/healthSource';
 import type { ServiceContext } from '@/services/context';
 import { storedSyncRecord } from '@/services/storedValues';
-import { DAY_MS } from '@/utils/time';
 
+import { planReads } from './readPlan';
 import { replaceCachedSamples } from './sampleCache';
 import { storeWorkouts } from './workoutCache';
 
-/** The longest trend range plus a baseline. */
-const HISTORY_MS = 208 * DAY_MS;
-/** Watches write and rewrite values days late, so each sync re-reads a trailing window. */
-const REREAD_MS = 7 * DAY_MS;
-/** The first sync reads in windows, so that it can report progress. */
-const FIRST_SYNC_WINDOW_MS = 30 * DAY_MS;
+interface ReadResult<Item> {
+  items: Item[];
+  /** The end of the first window that a quota error left unread, or null if all were read. */
+  unreadEnd: number | null;
+}
 
 /** iOS reports no access state, so there the answered prompt stands in for it. */
 function isReadable(access: HealthAccess, { healthAuthorized }: Settings): boolean {
@@ -29,67 +28,61 @@ function listReadableKinds(access: HealthAccess, settings: Settings): SyncKind[]
   return SYNC_KINDS.filter((kind) => access.status !== 'granted' || access.kinds.includes(kind));
 }
 
-/** Returns the intervals to read, newest first. */
-function planReads(kind: SyncKind, record: SyncRecord, now: number): Interval[] {
-  const resumeAt = Math.min(now, record.lastDataReadAt[kind] ?? -Infinity) - REREAD_MS;
-  // Range filters test a record's start, and a night starts the day before it ends.
-  const from = Math.max(now - HISTORY_MS, resumeAt) - (kind === 'sleep' ? DAY_MS : 0);
-  if (record.completedAt !== null) return [{ start: from, end: now }];
-
-  const windows: Interval[] = [];
-  for (let end = now; end > from; end -= FIRST_SYNC_WINDOW_MS) {
-    windows.push({ start: Math.max(from, end - FIRST_SYNC_WINDOW_MS), end });
-  }
-  return windows;
-}
-
+/** Reads `windows` in order, until a quota error. Any other failure rejects. */
 async function readWindows<Item>(
   windows: readonly Interval[],
   readWindow: (window: Interval) => Promise<Item[]>,
   onProgress: (share: number) => void,
-): Promise<Item[]> {
+): Promise<ReadResult<Item>> {
   const pages: Item[][] = [];
   for (const window of windows) {
-    pages.push(await readWindow(window));
+    try {
+      pages.push(await readWindow(window));
+    } catch (error) {
+      if (!(error instanceof HealthReadError && error.failure === 'quota')) throw error;
+      return { items: pages.flat(), unreadEnd: window.end };
+    }
     onProgress(pages.length / windows.length);
   }
-  return pages.flat();
+  return { items: pages.flat(), unreadEnd: null };
 }
 
-/** Reads one kind completely, then stores it. Returns the intervals of the stored records. */
+/** Reads one kind, then stores it in one transaction. The result lists the stored records. */
 async function syncKind(
   context: ServiceContext,
   settings: Settings,
   kind: SyncKind,
   windows: readonly Interval[],
   onProgress: (share: number) => void,
-): Promise<Interval[]> {
+): Promise<ReadResult<Interval>> {
   const { healthSource, database } = context;
   if (kind === 'workout') {
-    const returned = await readWindows(
+    const { items, unreadEnd } = await readWindows(
       windows,
       ({ start, end }) => healthSource.readWorkouts(start, end),
       onProgress,
     );
-    const workouts = filterUsableWorkouts(returned, context.getNow());
+    // Each workout costs several queries, so a long history can exceed every quota period. Storing
+    // workouts deletes nothing, so the complete windows are kept and a later sync reads the rest.
+    const workouts = filterUsableWorkouts(items, context.getNow());
     if (workouts.length > 0)
       await database.write((sql) => storeWorkouts(sql, context, workouts, settings.birthYear));
-    return workouts;
+    return { items: workouts, unreadEnd };
   }
-  const returned = await readWindows(
+  const { items, unreadEnd } = await readWindows(
     windows,
     ({ start, end }) => healthSource.readSamples(kind, start, end),
     onProgress,
   );
-  const samples = filterUsableSamples(returned, context.getNow());
+  const samples = unreadEnd === null ? filterUsableSamples(items, context.getNow()) : [];
   if (samples.length > 0)
     await database.write((sql) => replaceCachedSamples(sql, kind, samples, settings));
-  return samples;
+  return { items: samples, unreadEnd };
 }
 
 /**
  * Copies the health store into the cache, one kind per transaction. A failed read is recorded in
- * the result and leaves that kind's cache untouched; a failed write rejects.
+ * the result and removes nothing from the cache; a failed write rejects.
  */
 export async function syncHealth(
   context: ServiceContext,
@@ -104,29 +97,33 @@ export async function syncHealth(
     access,
     completedAt: isReadable(access, settings) ? now : previous.completedAt,
     lastDataReadAt: { ...previous.lastDataReadAt },
+    workoutBackfillEnd: previous.workoutBackfillEnd,
     newestRecordAt: null,
     failures: {},
   };
 
   for (const [kindIndex, kind] of kinds.entries()) {
     try {
-      const stored = await syncKind(
+      const { items, unreadEnd } = await syncKind(
         context,
         settings,
         kind,
         planReads(kind, previous, now),
         (share) => onProgress?.((kindIndex + share) / kinds.length),
       );
-      if (stored.length > 0) record.lastDataReadAt[kind] = now;
-      for (const { end } of stored)
+      if (items.length > 0) record.lastDataReadAt[kind] = now;
+      if (kind === 'workout' && (items.length > 0 || unreadEnd === null))
+        record.workoutBackfillEnd = unreadEnd;
+      for (const { end } of items)
         record.newestRecordAt = Math.max(record.newestRecordAt ?? 0, Math.min(end, now));
+      if (unreadEnd !== null) {
+        // Further reads would extend the rate limit.
+        for (const unreadKind of kinds.slice(kindIndex)) record.failures[unreadKind] = 'quota';
+        break;
+      }
     } catch (error) {
       if (!(error instanceof HealthReadError)) throw error;
       record.failures[kind] = error.failure;
-      if (error.failure !== 'quota') continue;
-      // Further reads would extend the rate limit.
-      for (const skippedKind of kinds.slice(kindIndex + 1)) record.failures[skippedKind] = 'quota';
-      break;
     }
   }
   await storedSyncRecord.save(context.storage, record);

@@ -1,6 +1,6 @@
 import { getHealthStatus } from '@/domain/signals/healthStatus';
 import { EMPTY_SYNC_RECORD, SYNC_KINDS, type SyncKind } from '@/models/healthSync';
-import { HealthReadError } from '@/platform/health/healthSource';
+import { HealthReadError, type HealthReadFailure } from '@/platform/health/healthSource';
 import { storedSyncRecord } from '@/services/storedValues';
 import { addDays } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
@@ -27,12 +27,16 @@ async function loadKindRows(kind: SyncKind): Promise<object[]> {
   return kind === 'workout' ? sessions : samples.filter((sample) => sample.kind === kind);
 }
 
-function failPage(failingKind: SyncKind, failingPageIndex: number): void {
+function failPage(
+  failingKind: SyncKind,
+  failingPageIndex: number,
+  failure: HealthReadFailure = 'unknown',
+): void {
   const source = context.healthSource;
   let pageIndex = 0;
   function checkRead(kind: SyncKind): void {
     if (kind === failingKind && pageIndex++ === failingPageIndex)
-      throw new HealthReadError('unknown', `Page ${failingPageIndex} of ${kind} failed`);
+      throw new HealthReadError(failure, `Page ${failingPageIndex} of ${kind} failed`);
   }
   context.healthSource = {
     ...source,
@@ -91,6 +95,58 @@ it('stops reading at a quota error and reports the kinds that it skipped', async
 
   expect(failures).toEqual({ hrv: 'quota', rhr: 'quota', workout: 'quota' });
   expect(readWorkouts).not.toHaveBeenCalled();
+});
+
+it('stores no samples of a kind whose later page exceeds the quota', async () => {
+  const cached = await loadKindRows('hrv');
+  failPage('hrv', 3, 'quota');
+  await syncStoreState(context);
+  expect(await loadKindRows('hrv')).toEqual(cached);
+});
+
+describe('a workout history that exceeds the quota', () => {
+  /** Syncs with a quota of `pageCount` workout reads. */
+  async function syncWithQuota(pageCount: number) {
+    const source = context.healthSource;
+    failPage('workout', pageCount, 'quota');
+    const record = await syncStoreState(context);
+    context.healthSource = source;
+    return record;
+  }
+
+  it('keeps the windows that were read', async () => {
+    await syncWithQuota(2);
+    // Three of the six workouts in the newest 60 days were not cached.
+    expect(await loadKindRows('workout')).toHaveLength(13);
+  });
+
+  it('is reported while a part is unread', async () => {
+    expect((await syncWithQuota(2)).failures).toEqual({ workout: 'quota' });
+  });
+
+  it('is imported completely over several syncs', async () => {
+    await syncWithQuota(3);
+    await syncWithQuota(3);
+    const { failures } = await syncWithQuota(3);
+
+    expect(failures).toEqual({});
+    expect(await loadKindRows('workout')).toHaveLength(20);
+  });
+
+  it('resumes at the same window after a sync that read nothing', async () => {
+    const { workoutBackfillEnd } = await syncWithQuota(3);
+    expect(await syncWithQuota(0)).toMatchObject({ workoutBackfillEnd });
+  });
+
+  it('is not read again once it is complete', async () => {
+    await syncWithQuota(3);
+    await syncStoreState(context);
+    const readWorkouts = jest.spyOn(context.healthSource, 'readWorkouts');
+
+    await syncStoreState(context);
+
+    expect(readWorkouts).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('rolls samples back when their daily values cannot be written', async () => {
