@@ -98,12 +98,17 @@ function overlapsSleepWindow(episode: SleepEpisode, schedule: SleepSchedule): bo
   return minutesAfterBedtime < windowMin || minutesAfterBedtime + spanMin > DAY_MIN;
 }
 
+function findLongestEpisode(episodes: readonly SleepEpisode[]): SleepEpisode | undefined {
+  return findMaxBy(episodes, (episode) => episode.asleepMs);
+}
+
 function chooseMainEpisode(episodes: readonly SleepEpisode[]): SleepEpisode | undefined {
-  const longest = findMaxBy(episodes, (episode) => episode.asleepMs);
-  const longestStaged = findMaxBy(
-    episodes.filter((episode) => episode.hasStages),
-    (episode) => episode.asleepMs,
+  // Stages decide between sources, never between two episodes of one source.
+  const candidates = [...groupByKey(episodes, (episode) => episode.source).values()].flatMap(
+    (sourceEpisodes) => findLongestEpisode(sourceEpisodes) ?? [],
   );
+  const longest = findLongestEpisode(candidates);
+  const longestStaged = findLongestEpisode(candidates.filter((episode) => episode.hasStages));
   if (longest && longestStaged && longestStaged.asleepMs >= MIN_STAGED_SHARE * longest.asleepMs)
     return longestStaged;
   return longest;

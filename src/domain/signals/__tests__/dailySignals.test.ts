@@ -69,6 +69,14 @@ describe('sleep', () => {
     ).toBe(expectedMin);
   });
 
+  test('stages do not promote a shorter episode of the same source', () => {
+    const samples = [
+      buildSleep('2027-01-14T01:00', '2027-01-14T05:00'),
+      buildSleep('2027-01-14T13:00', '2027-01-14T16:30', 'light'),
+    ];
+    expect(getSignals(samples).sleepMin).toBe(240);
+  });
+
   test('a night across a daylight-saving change counts elapsed time', () => {
     expect(
       getSignals([buildSleep('2026-10-24T23:00', '2026-10-25T07:00')], '2026-10-25').sleepMin,
