@@ -1,4 +1,5 @@
 import { NEUTRAL_CHECK_IN } from '@/models/checkIn';
+import type { HealthAccess } from '@/models/health';
 import { saveCheckIn } from '@/services/checkIns';
 import type { ServiceContext } from '@/services/context';
 import { syncHealth } from '@/services/healthSync/syncHealth';
@@ -18,6 +19,12 @@ export const FIXTURE_NAMES = [
   'delayed',
   'failing',
   'revoked',
+  'skipped',
+  'silent',
+  'outdated',
+  'unsupported',
+  'rate-limited',
+  'partial-access',
   'calibrating',
   'no-hrv',
   'sick',
@@ -101,6 +108,14 @@ function createOutageFixture(changes: HealthOptions): Fixture {
   };
 }
 
+/** Onboarded without health access, with nothing logged. */
+function createManualFixture(access: HealthAccess): Fixture {
+  return {
+    getHealthOptions: () => ({ access }),
+    seedData: (context) => seedOnboarding(context, { healthAuthorized: false }),
+  };
+}
+
 const established = createWatchFixture(getWatchData);
 
 export const FIXTURES: Record<FixtureName, Fixture> = {
@@ -118,6 +133,15 @@ export const FIXTURES: Record<FixtureName, Fixture> = {
   },
   failing: createOutageFixture({ failures: { hrv: 'unknown', sleep: 'timeout' } }),
   revoked: createOutageFixture({ access: { status: 'denied' } }),
+  skipped: createManualFixture({ status: 'unknown' }),
+  silent: { getHealthOptions: () => ({ access: { status: 'unknown' } }), seedData: seedOnboarding },
+  outdated: createManualFixture({ status: 'unavailable', reason: 'updateRequired' }),
+  unsupported: createManualFixture({ status: 'unavailable', reason: 'unsupported' }),
+  'rate-limited': createOutageFixture({ failures: { workout: 'quota' } }),
+  'partial-access': createWatchFixture((now) => ({
+    ...getWatchData(now),
+    access: { status: 'granted', kinds: ['sleep', 'rhr', 'workout'] },
+  })),
   calibrating: createWatchFixture((now) => getWatchData(now, CALIBRATING_DAYS), CALIBRATING_DAYS),
   'no-hrv': createWatchFixture((now) => {
     const watchData = getWatchData(now);

@@ -9,6 +9,7 @@ import {
   type Readiness,
   type ReadinessDay,
 } from '@/models/readiness';
+import { useSyncStore } from '@/stores/syncStore';
 import { capitalizeText, formatSigned } from '@/utils/format';
 
 import { ContributorRow } from './ContributorRow';
@@ -47,7 +48,7 @@ export function ReadinessCard({
   now,
   onCheckIn,
 }: ReadinessCardProps): ReactElement {
-  const healthStatus = useHealthStatus();
+  const sync = { status: useHealthStatus(), record: useSyncStore(({ record }) => record) };
   const [openKey, setOpenKey] = useState<ComponentKey | null>(null);
   const { components, activeModifiers } = readiness;
   const scalePoints = Math.max(MIN_SCALE_POINTS, ...Object.values(components).map(Math.abs));
@@ -63,7 +64,7 @@ export function ReadinessCard({
           <ContributorRow
             key={key}
             componentKey={key}
-            summary={describeContributor(key, day, healthStatus).summary}
+            summary={describeContributor(key, day, sync).summary}
             points={components[key]}
             scalePoints={scalePoints}
             onPress={() => setOpenKey(key)}
@@ -75,7 +76,7 @@ export function ReadinessCard({
         <ContributorSheet
           componentKey={openKey}
           points={components[openKey]}
-          text={describeContributor(openKey, day, healthStatus)}
+          text={describeContributor(openKey, day, sync)}
           onClose={() => setOpenKey(null)}
           onCheckIn={() => {
             setOpenKey(null);

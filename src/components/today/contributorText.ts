@@ -1,7 +1,7 @@
 import { FEEL_POINTS, LOAD_TERM, SORENESS_TERM } from '@/domain/readiness/score';
-import { ACUTE_DAYS, ACWR_RANGE, MIN_HISTORY_DAYS } from '@/domain/training/workload';
+import { ACUTE_DAYS, ACWR_RANGE, CHRONIC_DAYS, MIN_HISTORY_DAYS } from '@/domain/training/workload';
 import { RATING_LABELS } from '@/models/checkIn';
-import type { HealthStatus } from '@/models/healthSync';
+import type { SyncOutcome } from '@/models/healthSync';
 import type { ComponentKey, ReadinessDay } from '@/models/readiness';
 import { formatNumber } from '@/utils/format';
 import { roundNumber } from '@/utils/math';
@@ -15,14 +15,18 @@ function describeLoadLevel(acwr: number): string {
   return shownAcwr < ACWR_RANGE.min ? 'Light week' : 'Steady';
 }
 
+function describeMissingRatio(historyDays: number): string {
+  if (historyDays === 0) return `Needs ${MIN_HISTORY_DAYS} days of history`;
+  return historyDays < MIN_HISTORY_DAYS
+    ? `Calibrating · ${historyDays} of ${MIN_HISTORY_DAYS} days`
+    : `No training in ${CHRONIC_DAYS} days`;
+}
+
 function describeLoad({ load }: ReadinessDay): ContributorText {
   const acuteFact = { label: `Last ${ACUTE_DAYS} days`, value: formatNumber(load.acute) };
   if (load.acwr === null) {
-    const isBuildingHistory = load.historyDays > 0 && load.historyDays < MIN_HISTORY_DAYS;
     return {
-      summary: isBuildingHistory
-        ? `Calibrating · ${load.historyDays} of ${MIN_HISTORY_DAYS} days`
-        : `Needs ${MIN_HISTORY_DAYS} days of history`,
+      summary: describeMissingRatio(load.historyDays),
       facts: [acuteFact],
       explanation: `Tonus compares your last ${ACUTE_DAYS} days with your usual week. That takes ${MIN_HISTORY_DAYS} days of logged or imported training, and counts as 0 until then.`,
     };
@@ -54,21 +58,19 @@ function describeCheckIn({ checkIn }: ReadinessDay): ContributorText {
   };
 }
 
-const DESCRIBERS: Record<
-  ComponentKey,
-  (day: ReadinessDay, healthStatus: HealthStatus) => ContributorText
-> = {
-  hrv: describeHrv,
-  rhr: describeRhr,
-  sleep: describeSleep,
-  load: describeLoad,
-  modifiers: describeCheckIn,
-};
+const DESCRIBERS: Record<ComponentKey, (day: ReadinessDay, sync: SyncOutcome) => ContributorText> =
+  {
+    hrv: describeHrv,
+    rhr: describeRhr,
+    sleep: describeSleep,
+    load: describeLoad,
+    modifiers: describeCheckIn,
+  };
 
 export function describeContributor(
   key: ComponentKey,
   day: ReadinessDay,
-  healthStatus: HealthStatus,
+  sync: SyncOutcome,
 ): ContributorText {
-  return DESCRIBERS[key](day, healthStatus);
+  return DESCRIBERS[key](day, sync);
 }

@@ -1,20 +1,27 @@
 import { HRV_POINTS_PER_SD, RHR_POINTS_PER_SD, SLEEP_TERM } from '@/domain/readiness/score';
 import { BASELINE_DAYS, MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
-import type { HealthStatus } from '@/models/healthSync';
+import { getSyncGap } from '@/domain/signals/readingGap';
+import type { SignalKind } from '@/models/health';
+import type { SyncOutcome } from '@/models/healthSync';
 import type { ReadinessDay, SignalReading } from '@/models/readiness';
 import { formatDuration, formatNumber } from '@/utils/format';
 
 import type { ContributorText } from './contributor';
 
-interface HeartSignal {
+interface Signal {
+  kind: SignalKind;
   name: string;
-  unit: string;
-  pointsPerSd: number;
-  direction: string;
   remedy: string;
 }
 
+interface HeartSignal extends Signal {
+  unit: string;
+  pointsPerSd: number;
+  direction: string;
+}
+
 const HRV: HeartSignal = {
+  kind: 'hrv',
   name: 'HRV',
   unit: 'ms',
   pointsPerSd: HRV_POINTS_PER_SD,
@@ -23,6 +30,7 @@ const HRV: HeartSignal = {
 };
 
 const RHR: HeartSignal = {
+  kind: 'rhr',
   name: 'resting heart rate',
   unit: 'bpm',
   pointsPerSd: RHR_POINTS_PER_SD,
@@ -30,23 +38,33 @@ const RHR: HeartSignal = {
   remedy: 'Most watches work it out after a few hours of wear, though some never share it.',
 };
 
-const SLEEP_REMEDY = 'Wear your watch overnight, or enter your hours in the check-in.';
+const SLEEP: Signal = {
+  kind: 'sleep',
+  name: 'sleep',
+  remedy: 'Wear your watch overnight, or enter your hours in the check-in.',
+};
 
 function describeMissingSignal(
-  name: string,
-  remedy: string,
+  { kind, name, remedy }: Signal,
   reading: SignalReading,
-  healthStatus: HealthStatus,
+  sync: SyncOutcome,
 ): ContributorText {
-  const effect = 'It counts as 0 until then.';
-  if (healthStatus === 'failed') {
+  const gap = getSyncGap(kind, sync);
+  if (gap === 'notGranted') {
+    return {
+      summary: 'Missing · access is off',
+      facts: [],
+      explanation: `Tonus isn’t allowed to read your ${name}, so it counts as 0. Turn it on under Health data in Settings.`,
+    };
+  }
+  if (gap === 'failed') {
     return {
       summary: 'Missing · sync failed',
       facts: [],
-      explanation: `Today’s ${name} couldn’t be read. Pull down on Today to try again. ${effect}`,
+      explanation: `Today’s ${name} couldn’t be read. Pull down on Today to try again. It counts as 0 until then.`,
     };
   }
-  if (healthStatus !== 'connected') {
+  if (gap === 'noAccess' || sync.status === 'noData') {
     return {
       summary: 'Missing · no health data',
       facts: [],
@@ -64,12 +82,11 @@ function describeMissingSignal(
 function describeHeartSignal(
   signal: HeartSignal,
   reading: SignalReading,
-  healthStatus: HealthStatus,
+  sync: SyncOutcome,
   yesterdayValue: number | null = null,
 ): ContributorText {
   const value = reading.value ?? yesterdayValue;
-  if (value === null)
-    return describeMissingSignal(signal.name, signal.remedy, reading, healthStatus);
+  if (value === null) return describeMissingSignal(signal, reading, sync);
 
   const isFromYesterday = reading.value === null;
   const valueText = `${formatNumber(value)} ${signal.unit}`;
@@ -98,20 +115,19 @@ function describeHeartSignal(
   };
 }
 
-export function describeHrv(day: ReadinessDay, healthStatus: HealthStatus): ContributorText {
-  return describeHeartSignal(HRV, day.hrv, healthStatus);
+export function describeHrv(day: ReadinessDay, sync: SyncOutcome): ContributorText {
+  return describeHeartSignal(HRV, day.hrv, sync);
 }
 
-export function describeRhr(day: ReadinessDay, healthStatus: HealthStatus): ContributorText {
-  return describeHeartSignal(RHR, day.rhr, healthStatus, day.yesterdayRhr);
+export function describeRhr(day: ReadinessDay, sync: SyncOutcome): ContributorText {
+  return describeHeartSignal(RHR, day.rhr, sync, day.yesterdayRhr);
 }
 
 export function describeSleep(
   { sleep, checkIn }: ReadinessDay,
-  healthStatus: HealthStatus,
+  sync: SyncOutcome,
 ): ContributorText {
-  if (sleep.value === null)
-    return describeMissingSignal('sleep', SLEEP_REMEDY, sleep, healthStatus);
+  if (sleep.value === null) return describeMissingSignal(SLEEP, sleep, sync);
   const isEntered = typeof checkIn?.sleepMin === 'number';
   const duration = formatDuration(sleep.value);
   const usualFacts = sleep.baseline
