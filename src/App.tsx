@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { FullScreenError } from '@/components/common/FullScreenError';
+import { BaseLayer } from '@/components/ui';
 import { AppContext } from '@/hooks/useAppContext';
 import { useStartup } from '@/hooks/useStartup';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
@@ -42,7 +43,9 @@ function AppContent({ dependencies }: AppProps): ReactElement | null {
           <ErrorBoundary>
             <BottomSheetModalProvider>
               {state.status === 'ready' ? (
-                <RootNavigator />
+                <BaseLayer>
+                  <RootNavigator />
+                </BaseLayer>
               ) : (
                 <FullScreenError
                   title="Tonus couldn’t open your data"

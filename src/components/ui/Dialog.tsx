@@ -4,6 +4,8 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '@/theme/tokens';
 
+import { useModalLayer } from './ModalLayer';
+
 interface DialogProps {
   accessibilityLabel: string;
   /** Without it, neither the backdrop nor Android's Back action closes the dialog. */
@@ -13,6 +15,7 @@ interface DialogProps {
 
 // gluestack's backdrop and content render as bare fragments unless an animation plugin is installed.
 export function Dialog({ accessibilityLabel, onClose, children }: DialogProps): ReactElement {
+  const { isCovered } = useModalLayer();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <AlertDialog isOpen onClose={onClose}>
@@ -20,6 +23,7 @@ export function Dialog({ accessibilityLabel, onClose, children }: DialogProps): 
       <View
         role="alertdialog"
         aria-modal
+        aria-hidden={isCovered}
         aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         style={styles.content}

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme/tokens';
 
 import { IconButton } from './Button';
+import { useModalLayer } from './ModalLayer';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
@@ -38,6 +40,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+// The library's background and handle are announced as "adjustable", but have no such actions.
+
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background, { pointerEvents }]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
 function OpenSheet({
   title,
   onClose,
@@ -48,6 +60,7 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  const { isCovered } = useModalLayer();
   useBackHandler(onClose);
 
   useEffect(() => {
@@ -68,6 +81,7 @@ function OpenSheet({
     <View
       role="dialog"
       aria-modal
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[
@@ -94,8 +108,8 @@ function OpenSheet({
       accessible={false}
       animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       // Content such as wheels and lists handles its own drags; the handle closes the sheet.
       enableContentPanningGesture={false}
       enableDynamicSizing={!isFullHeight}
@@ -119,8 +133,19 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  background: { backgroundColor: colors.card, borderRadius: radii.sheet },
-  handle: { backgroundColor: colors.outline, width: sizes.iconTile },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.iconTile,
+    height: spacing.xs,
+    marginVertical: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
   fill: { flex: 1 },
 });

@@ -13,6 +13,7 @@ export { playSelectionHaptic, playSuccessHaptic } from './haptics';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Keypad } from './Keypad';
 export { ListRow, listRowStyles } from './ListRow';
+export { BaseLayer } from './ModalLayer';
 export { ProgressBar } from './ProgressBar';
 export { RatingScale } from './RatingScale';
 export { Ring, SegmentedRing } from './Ring';
