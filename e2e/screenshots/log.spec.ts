@@ -15,6 +15,7 @@ test('log: the planned day', async ({ page }) => {
   await saveScreenshot(page, 'log-planned');
   await saveScreenshot(page, 'log-planned-full', 2100);
   await clickControl(page, /^Lat pulldown weight/);
+  await pressKeys(page, ['1', '0', '2', 'Decimal separator', '2', '5']);
   await saveScreenshot(page, 'log-keypad');
   await clickControl(page, 'Hide keypad');
   await clickControl(page, 'Repeat last');
@@ -51,8 +52,8 @@ test('log: first use, errors and a custom exercise', async ({ page }) => {
   await page.getByLabel('Search exercises').fill('Viking press with a very long handle 🪓');
   await saveScreenshot(page, 'log-picker-no-match');
   await clickControl(page, /^Create/);
-  await clickControl(page, 'Front delts, not used');
   await saveScreenshot(page, 'log-new-exercise');
+  await clickControl(page, 'Front delts, not used');
   await clickControl(page, 'Save exercise');
   await pressKeys(page, ['1', '2', '0', '0', 'Hide keypad', 'Save session']);
   await saveScreenshot(page, 'log-errors');
@@ -83,4 +84,7 @@ test('log: cardio with a health workout', async ({ page }) => {
   await saveScreenshot(page, 'log-attach');
   await clickControl(page, /^Running/);
   await saveScreenshot(page, 'log-cardio-attached');
+  await clickControl(page, /^Duration/);
+  await pressKeys(page, ['7', '0', '0', 'Next', '9', 'Hide keypad', 'Save session']);
+  await saveScreenshot(page, 'log-cardio-errors');
 });

@@ -14,7 +14,7 @@ export function ActivityTypeChips({ value, onChange }: ActivityTypeChipsProps): 
   const scrollRef = useRef<ScrollView>(null);
 
   function revealChip(x: number): void {
-    // Leaves the previous chip partly visible, which shows that the row scrolls.
+    // Leaves room for the previous chip.
     scrollRef.current?.scrollTo({ x: Math.max(0, x - 2 * spacing.xxxl), animated: false });
   }
 
@@ -48,5 +48,6 @@ export function ActivityTypeChips({ value, onChange }: ActivityTypeChipsProps): 
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // This gap cuts a chip at each common phone width, which shows that the row scrolls.
+  chips: { gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.lg },
 });

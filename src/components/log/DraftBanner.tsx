@@ -9,15 +9,26 @@ import type { FormProps } from './formProps';
 
 interface DraftBannerProps extends FormProps {
   changedAt: number;
+  /** The draft is shown in place of a session that another screen passed. */
+  hasTemplate: boolean;
   onReset: () => void;
 }
 
 /** Says that the form opened on a draft, and warns when that draft is not for today. */
-export function DraftBanner({ data, draft, changedAt, onReset }: DraftBannerProps): ReactElement {
+export function DraftBanner({
+  data,
+  draft,
+  changedAt,
+  hasTemplate,
+  onReset,
+}: DraftBannerProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const today = toLocalDate(data.now);
   const date = toLocalDate(resolveDraftStart(draft, data.now));
   const isPastDay = draft.sessionId === null && date !== today;
+  const advice = hasTemplate
+    ? 'Finish it, or start over with the session you just chose.'
+    : 'Carry on where you left off.';
   return (
     <>
       <Banner
@@ -27,7 +38,7 @@ export function DraftBanner({ data, draft, changedAt, onReset }: DraftBannerProp
         message={
           isPastDay
             ? `It will be logged for ${formatRelativeDate(date, today)}. Change the start if that’s wrong.`
-            : 'Carry on where you left off.'
+            : advice
         }
         action={{ label: 'Start over', onPress: () => setIsConfirming(true) }}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Row } from '@/components/ui';
+import { FieldError, Row, Stack } from '@/components/ui';
 import { resolveDraftStart } from '@/domain/log/draftTime';
 import { selectStart } from '@/domain/log/draftWorkouts';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -36,7 +36,7 @@ function StartTile({ data, draft, errors, updateDraft, activateField }: FormProp
         value={formatTime(start, utcOffsetMin)}
         unit={formatRelativeDate(toLocalDate(start, utcOffsetMin), toLocalDate(data.now))}
         isActive={openedAt !== null}
-        error={errors.get('start')}
+        isInvalid={errors.has('start')}
         onPress={openPicker}
       />
       {openedAt !== null && (
@@ -68,7 +68,7 @@ function NumberTile({
       value={text || EMPTY_VALUE}
       unit={getFieldUnit(fieldKey, text, draft.unit)}
       isActive={activeField?.key === fieldKey}
-      error={errors.get(fieldKey)}
+      isInvalid={errors.has(fieldKey)}
       onPress={() => activateField({ key: fieldKey })}
     />
   );
@@ -78,15 +78,23 @@ function NumberTile({
 export function MeasurementTiles(form: FormProps): ReactElement {
   return (
     <>
-      <Row align="flex-start">
-        <StartTile {...form} />
-        <NumberTile {...form} fieldKey="durationMin" />
-      </Row>
-      {form.sections.hasHeartRate && (
-        <Row align="flex-start">
-          <NumberTile {...form} fieldKey="avgHr" />
-          <NumberTile {...form} fieldKey="energyKcal" />
+      <Stack gap="xs">
+        <Row align="stretch">
+          <StartTile {...form} />
+          <NumberTile {...form} fieldKey="durationMin" />
         </Row>
+        <FieldError message={form.errors.get('start')} />
+        <FieldError message={form.errors.get('durationMin')} />
+      </Stack>
+      {form.sections.hasHeartRate && (
+        <Stack gap="xs">
+          <Row align="stretch">
+            <NumberTile {...form} fieldKey="avgHr" />
+            <NumberTile {...form} fieldKey="energyKcal" />
+          </Row>
+          <FieldError message={form.errors.get('avgHr')} />
+          <FieldError message={form.errors.get('energyKcal')} />
+        </Stack>
       )}
     </>
   );

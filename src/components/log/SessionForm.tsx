@@ -110,6 +110,7 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
             <DraftBanner
               {...form}
               changedAt={draftState.restoredChangedAt}
+              hasTemplate={template !== undefined}
               onReset={() => {
                 activateField(null);
                 draftState.resetDraft();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, FieldError, Figure, Text, Touchable } from '@/components/ui';
+import { Card, Figure, Text, Touchable } from '@/components/ui';
 import { colors, spacing } from '@/theme/tokens';
 
 import { FieldAnchor } from './FieldAnchor';
@@ -12,38 +12,39 @@ interface ValueTileProps {
   value: string;
   unit: string;
   isActive: boolean;
-  error: string | undefined;
+  isInvalid: boolean;
   onPress: () => void;
 }
 
-/** A labelled value that takes an equal share of its row, with its error below. */
+/** A labelled value that takes an equal share of its row. */
 export function ValueTile({
   fieldId,
   label,
   value,
   unit,
   isActive,
-  error,
+  isInvalid,
   onPress,
 }: ValueTileProps): ReactElement {
   return (
     <FieldAnchor fieldId={fieldId} style={styles.tile}>
-      <Touchable aria-label={`${label}, ${value} ${unit}`} onPress={onPress}>
-        <Card gap="xxs" style={[styles.card, isActive && styles.active, !!error && styles.invalid]}>
-          <Text variant="caption" numberOfLines={1}>
-            {label}
-          </Text>
+      <Touchable aria-label={`${label}, ${value} ${unit}`} onPress={onPress} style={styles.target}>
+        <Card
+          gap="xxs"
+          style={[styles.card, isActive && styles.active, isInvalid && styles.invalid]}
+        >
+          <Text variant="caption">{label}</Text>
           <Figure value={value} unit={unit} variant="cardTitle" />
         </Card>
       </Touchable>
-      <FieldError message={error} />
     </FieldAnchor>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: spacing.xs },
-  card: { paddingVertical: spacing.md },
+  tile: { flex: 1 },
+  target: { flexGrow: 1 },
+  card: { flexGrow: 1, paddingVertical: spacing.md },
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.red },
 });

@@ -17,14 +17,13 @@ import {
 import type { FormProps } from './formProps';
 
 function describeWorkout(workout: HealthWorkout, now: number): string {
-  return [
-    capitalizeText(formatRelativeDateTime(workout.start, now)),
+  const measurements = [
     formatDuration(getWorkoutDurationMin(workout)),
     workout.avgHr && `${formatNumber(workout.avgHr)} bpm`,
     workout.energyKcal && `${formatNumber(workout.energyKcal)} kcal`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  const startText = capitalizeText(formatRelativeDateTime(workout.start, now));
+  return `${startText}\n${measurements.filter(Boolean).join(' · ')}`;
 }
 
 export function AttachedWorkoutRow({

@@ -21,6 +21,9 @@ interface StepperProps {
   isInvalid?: boolean;
 }
 
+/** A longer value, such as "132.5", is set smaller to fit between the buttons. */
+const MAX_LARGE_VALUE_LENGTH = 4;
+
 /** Fills the free width of its row. */
 export function Stepper({
   label,
@@ -32,7 +35,8 @@ export function Stepper({
   isInvalid = false,
 }: StepperProps): ReactElement {
   const spokenValue = `${label}, ${value} ${unit ?? ''}`.trim();
-  const figure = <Figure value={value} unit={unit} variant="cardTitle" />;
+  const variant = value.length > MAX_LARGE_VALUE_LENGTH ? 'rowTitle' : 'cardTitle';
+  const figure = <Figure value={value} unit={unit} variant={variant} />;
 
   function handleStep(direction: 1 | -1): void {
     playSelectionHaptic();
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.red },
   value: {
     flexGrow: 1,
+    flexShrink: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { loadToday } from '@/services/today';
 
 import { loadSessionDetail } from './sessionDetail';
 
-export interface MuscleEffect {
+interface MuscleEffect {
   state: MuscleState;
   /** What recovery would be now without the session. */
   previousRecoveryPct: number;
