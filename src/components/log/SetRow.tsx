@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { FieldError, Row, Stack, Stepper, Text, Touchable, useIsCompact } from '@/components/ui';
+import { FieldError, Row, Stack, Stepper, Text, Touchable } from '@/components/ui';
 import { getFieldId, SET_KEYS, stepField, type SetField } from '@/domain/log/numericFields';
 import type { DraftSet } from '@/models/sessionDraft';
 import type { WeightUnit } from '@/models/settings';
@@ -20,6 +20,9 @@ interface SetRowProps extends Pick<FormProps, 'errors' | 'updateDraft' | 'activa
   activeKey: SetField['key'] | null;
 }
 
+/** On a narrower screen the values would touch their buttons, so the weight gets its own line. */
+const MIN_SINGLE_LINE_WIDTH = 375;
+
 /** Weight, repetitions and how many such sets. */
 export function SetRow({
   label,
@@ -31,7 +34,8 @@ export function SetRow({
   updateDraft,
   activateField,
 }: SetRowProps): ReactElement {
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const getId = (key: SetField['key']): string => getFieldId({ ...position, key });
   const getLabel = (key: SetField['key']): string => `${label} ${FIELD_LABELS[key].toLowerCase()}`;
 
@@ -40,7 +44,7 @@ export function SetRow({
     return (
       <FieldAnchor
         fieldId={getId(key)}
-        style={isCompact && key === 'weight' ? styles.fullWidth : styles[key]}
+        style={isStacked && key === 'weight' ? styles.fullWidth : styles[key]}
       >
         <Stepper
           label={getLabel(key)}
@@ -59,7 +63,7 @@ export function SetRow({
   const setCountText = draftSet.setCount || EMPTY_VALUE;
   return (
     <Stack gap="xs">
-      <Row gap="xs" align="stretch" isWrapping={isCompact} style={styles.row}>
+      <Row gap="xs" align="stretch" isWrapping={isStacked} style={styles.row}>
         {renderStepper('weight')}
         {renderStepper('reps')}
         <FieldAnchor fieldId={getId('setCount')}>
