@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { clickControl, expect, openApp, test } from '../support/app';
-import { countGlCalls, disableWebGl, openMuscles } from '../support/body';
+import {
+  BODY_MODEL_URL,
+  countGlCalls,
+  countReactCommits,
+  disableWebGl,
+  openMuscles,
+  stallBodyModel,
+} from '../support/body';
 
 /** Longer than the longest animation. */
 const OBSERVATION_MS = 1000;
@@ -36,6 +43,10 @@ async function swipeBody(page: Page, deltaX: number, deltaY: number): Promise<vo
 
 function getFrameCount(page: Page): Promise<number> {
   return page.evaluate(() => window.glCounters.frameCount);
+}
+
+function getCommitCount(page: Page): Promise<number> {
+  return page.evaluate(() => window.reactCommitCount);
 }
 
 async function countFramesWhileWaiting(page: Page): Promise<number> {
@@ -101,6 +112,32 @@ test('the body draws while it turns, in at most 20 draw calls, and then stops', 
   expect(await countFramesWhileWaiting(page)).toBe(0);
 });
 
+test('a drag draws frames without a React render', async ({ page }) => {
+  await countReactCommits(page);
+  await openMuscles(page);
+  await waitUntilIdle(page);
+  const initialFrameCount = await getFrameCount(page);
+  const initialCommitCount = await getCommitCount(page);
+  // Less than a quarter turn, past which the front/back button renders its new label.
+  await swipeBody(page, 60, 0);
+  await waitUntilIdle(page);
+
+  expect(initialCommitCount).toBeGreaterThan(0);
+  expect(await getFrameCount(page)).toBeGreaterThan(initialFrameCount);
+  expect(await getCommitCount(page)).toBe(initialCommitCount);
+});
+
+test('the body draws no frames while another tab is shown', async ({ page }) => {
+  await openMuscles(page);
+  await clickControl(page, 'Today', 'tab');
+  await waitUntilIdle(page);
+  const hiddenFrameCount = await getFrameCount(page);
+  // A new canvas size requests a frame.
+  await page.setViewportSize({ width: 360, height: 700 });
+  await waitUntilIdle(page);
+  expect(await getFrameCount(page)).toBe(hiddenFrameCount);
+});
+
 test('the body draws again after another tab was shown', async ({ page }) => {
   await openMuscles(page);
   await clickControl(page, 'Today', 'tab');
@@ -123,4 +160,21 @@ test('without GL the screen names the cause and keeps the list', async ({ page }
   await clickControl(page, 'Muscles', 'tab');
   await expect(page.getByText(/couldn’t start 3D graphics/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Details of/ })).toHaveCount(18);
+});
+
+test('a body that never starts times out with a message', async ({ page }) => {
+  await page.clock.install();
+  await stallBodyModel(page);
+  await openApp(page);
+  await clickControl(page, 'Muscles', 'tab');
+  await page.getByLabel('Drawing the body').waitFor();
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText(/took too long to start/)).toBeVisible();
+});
+
+test('a missing model is named as the cause', async ({ page }) => {
+  await page.route(BODY_MODEL_URL, (route) => route.fulfill({ status: 404 }));
+  await openApp(page);
+  await clickControl(page, 'Muscles', 'tab');
+  await expect(page.getByText(/model couldn’t be loaded/)).toBeVisible();
 });

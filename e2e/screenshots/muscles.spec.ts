@@ -1,5 +1,5 @@
 import { clickControl, openApp, test } from '../support/app';
-import { disableWebGl, openMuscles } from '../support/body';
+import { disableWebGl, openMuscles, stallBodyModel } from '../support/body';
 import { saveScreenshot } from '../support/screenshot';
 
 test('muscles', async ({ page }) => {
@@ -34,6 +34,14 @@ test('muscles with nothing logged', async ({ page }) => {
   await saveScreenshot(page, 'muscles-empty');
   await clickControl(page, 'Details of Chest');
   await saveScreenshot(page, 'muscle-detail-empty');
+});
+
+test('muscles while the body loads', async ({ page }) => {
+  await stallBodyModel(page);
+  await openApp(page);
+  await clickControl(page, 'Muscles', 'tab');
+  await page.getByLabel('Drawing the body').waitFor();
+  await saveScreenshot(page, 'muscles-loading');
 });
 
 test('muscles without GL', async ({ page }) => {

@@ -7,6 +7,8 @@ import { clickControl, openApp } from './app';
 /** The morning after a push session in the sample data. */
 const NOW = '2027-01-15T07:00';
 
+export const BODY_MODEL_URL = /body.*\.glb/;
+
 /** Opens the Muscles tab and waits until the body is drawn. */
 export async function openMuscles(page: Page, fixture?: FixtureName): Promise<void> {
   await openApp(page, fixture, NOW);
@@ -22,6 +24,11 @@ export async function disableWebGl(page: Page): Promise<void> {
   });
 }
 
+/** Leaves the model's request pending, so that no context is created. Call before `openApp`. */
+export async function stallBodyModel(page: Page): Promise<void> {
+  await page.route(BODY_MODEL_URL, () => undefined);
+}
+
 interface GlCounters {
   frameCount: number;
   maxDrawCallsPerFrame: number;
@@ -30,6 +37,7 @@ interface GlCounters {
 declare global {
   interface Window {
     glCounters: GlCounters;
+    reactCommitCount: number;
     /** Set by three when it is evaluated. */
     __THREE__?: string;
   }
@@ -56,5 +64,20 @@ export async function countGlCalls(page: Page): Promise<void> {
       };
     }
     window.glCounters = counters;
+  });
+}
+
+/** Counts the commits of every React renderer through the DevTools hook. Call before `openApp`. */
+export async function countReactCommits(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    window.reactCommitCount = 0;
+    Object.assign(window, {
+      __REACT_DEVTOOLS_GLOBAL_HOOK__: {
+        supportsFiber: true,
+        renderers: new Map(),
+        inject: () => 1,
+        onCommitFiberRoot: () => (window.reactCommitCount += 1),
+      },
+    });
   });
 }

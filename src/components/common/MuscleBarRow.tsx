@@ -64,7 +64,7 @@ export function MuscleBarRow({
   );
 }
 
-export function describeReadyTime(readyAt: number | null, now: number): string {
+function describeReadyTime(readyAt: number | null, now: number): string {
   return readyAt === null ? 'Ready' : `Ready ${formatRelativeDateTime(readyAt, now)}`;
 }
 

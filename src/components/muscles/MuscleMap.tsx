@@ -37,16 +37,18 @@ export function MuscleMap({ overview, scrollToBody }: MuscleMapProps): ReactElem
   const isMotionReduced = useReducedMotion();
   const [rotation] = useState(() => new BodyRotation(isMotionReduced));
   const [mode, setMode] = useState<'recovery' | 'balance'>('recovery');
-  const [previewHours, setPreviewHours] = useState(0);
+  const [chosenPreviewHours, setChosenPreviewHours] = useState(0);
   const [selectedMuscle, setSelectedMuscle] = useState<Muscle | null>(null);
   const [bodyError, setBodyError] = useState<string | null>(null);
 
+  const balance = calculateMuscleBalance(overview.muscles);
+  const hasTraining = balance.shares.length > 0;
+  // Without training the time control is hidden, so a preview could not be cancelled.
+  const previewHours = hasTraining ? chosenPreviewHours : 0;
   const states = useMemo(
     () => calculateMuscleStates(overview.sessions, overview.now + previewHours * HOUR_MS),
     [overview, previewHours],
   );
-  const balance = calculateMuscleBalance(overview.muscles);
-  const hasTraining = balance.shares.length > 0;
   const summary =
     mode === 'recovery'
       ? summarizeRecovery(overview, states, previewHours)
@@ -103,7 +105,11 @@ export function MuscleMap({ overview, scrollToBody }: MuscleMapProps): ReactElem
       )}
       {!hasTraining && <ImportPrompt />}
       {mode === 'recovery' && hasTraining && (
-        <PreviewControl now={overview.now} previewHours={previewHours} onChange={setPreviewHours} />
+        <PreviewControl
+          now={overview.now}
+          previewHours={previewHours}
+          onChange={setChosenPreviewHours}
+        />
       )}
       {mode === 'recovery' && <RecoveryList {...listProps} states={states} />}
       {mode === 'balance' && hasTraining && <BalanceSection {...listProps} balance={balance} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeReadyTime, MuscleRecoveryRow } from '@/components/common/MuscleBarRow';
+import { MuscleRecoveryRow } from '@/components/common/MuscleBarRow';
 import { Badge, ListCard } from '@/components/ui';
 import type { MuscleStates } from '@/models/muscle';
 import type { MuscleOverview } from '@/services/muscles';
@@ -27,14 +27,13 @@ export function RecoveryList({
       {sortedStates.map((state) => {
         const { muscle } = state;
         const isFlagged = flaggedMuscles.includes(muscle);
+        const isReadyByLoadOnly = isFlagged && state.readyAt === null;
         return (
           <MuscleListItem key={muscle} muscle={muscle} isSelected={muscle === selectedMuscle}>
             <MuscleRecoveryRow
               state={state}
               now={now}
-              subtitle={
-                isFlagged ? MUSCLE_COLOR_LABELS.flagged : describeReadyTime(state.readyAt, now)
-              }
+              subtitle={isReadyByLoadOnly ? MUSCLE_COLOR_LABELS.flagged : undefined}
               badge={
                 <>
                   {isFlagged && <Badge label="Flagged" tone="red" />}

@@ -92,8 +92,12 @@ export function calculateFatigueAt(events: readonly FatigueEvent[], instant: num
   return fatigue;
 }
 
+export function toUnroundedRecoveryPct(fatigue: number): number {
+  return 100 - Math.min(100, (fatigue / REFERENCE_FATIGUE) * 100);
+}
+
 export function toRecoveryPct(fatigue: number): number {
-  return Math.round(100 - Math.min(100, (fatigue / REFERENCE_FATIGUE) * 100));
+  return Math.round(toUnroundedRecoveryPct(fatigue));
 }
 
 /** Returns the minute at which the muscle becomes ready, or null if it is ready at `now`. */

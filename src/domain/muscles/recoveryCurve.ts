@@ -1,7 +1,12 @@
 import type { MuscleRole } from '@/models/muscle';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
-import { calculateFatigueAt, toRecoveryPct, type FatigueEvent } from './fatigue';
+import {
+  calculateFatigueAt,
+  toRecoveryPct,
+  toUnroundedRecoveryPct,
+  type FatigueEvent,
+} from './fatigue';
 
 const CURVE_PAST_MS = 7 * DAY_MS;
 const CURVE_FUTURE_MS = 3 * DAY_MS;
@@ -9,6 +14,7 @@ const CURVE_STEP_MS = 2 * HOUR_MS;
 
 export interface RecoveryPoint {
   instant: number;
+  /** Unrounded, because whole percentages would draw the curve as steps. */
   recoveryPct: number;
 }
 
@@ -39,7 +45,7 @@ export function sampleRecoveryCurve(
     .sort((left, right) => left - right)
     .map((instant) => ({
       instant,
-      recoveryPct: toRecoveryPct(calculateFatigueAt(events, instant)),
+      recoveryPct: toUnroundedRecoveryPct(calculateFatigueAt(events, instant)),
     }));
 }
 

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BodyCanvas } from '@/components/muscles/body/BodyCanvas';
 import { NEUTRAL_CHECK_IN } from '@/models/checkIn';
 import type { SessionInput } from '@/models/session';
 import { saveCheckIn } from '@/services/checkIns';
+import { deleteSession } from '@/services/sessions/deleteSession';
+import { invalidateScreenData } from '@/stores/revisionStore';
 import { DAY_MS } from '@/utils/time';
 import { buildTopSet, NOW, saveTestSession, TODAY } from '@dev/testing/builders';
 import { createFixtureContext, pressControl, renderApp } from '@dev/testing/renderApp';
@@ -18,6 +20,29 @@ async function openMusclesAfterSession(fields: Partial<SessionInput> = {}): Prom
   await pressControl('Muscles', 'tab');
 }
 
+/** Logs chest as primary and triceps as supporting, for 60 minutes at RPE 8, through the form. */
+async function logChestAndTricepsSession(): Promise<void> {
+  await pressControl('Log');
+  await pressControl('Choose muscles');
+  // The form opens with the Push day's muscles as primary; each press advances a muscle's role.
+  for (const name of [
+    'Triceps, primary',
+    'Front delts, primary',
+    'Front delts, supporting',
+    'Side delts, primary',
+    'Side delts, supporting',
+  ]) {
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  }
+  await pressControl('Done');
+  fireEvent.press(
+    within(screen.getByRole('adjustable', { name: 'Session effort' })).getByText('8'),
+  );
+  await pressControl('Save session');
+  await screen.findByLabelText(/^Session load 480/);
+  await pressControl('Done');
+}
+
 function getBodyProps() {
   return bodyCanvas.mock.lastCall![0];
 }
@@ -30,8 +55,10 @@ afterEach(() => {
   bodyCanvas.mockClear().mockImplementation(() => null);
 });
 
-test('a strength session leaves its primary muscle less recovered than its supporting one', async () => {
-  await openMusclesAfterSession();
+test('a logged strength session leaves its primary muscle less recovered than its supporting one', async () => {
+  await renderApp(await createFixtureContext('empty'));
+  await pressControl('Muscles', 'tab');
+  await logChestAndTricepsSession();
   expect(getRow(/^Chest$/)).toHaveTextContent(/Ready Sat 16 Jan, 08:00.*20%/);
   expect(getRow(/^Triceps/)).toHaveTextContent(/68%/);
   expect(screen.getByText('16 of 18 ready')).toBeOnTheScreen();
@@ -101,6 +128,26 @@ test('a flagged muscle is marked and does not count as ready', async () => {
   await pressControl('Muscles', 'tab');
   expect(getRow(/^Lower back/)).toHaveTextContent(/Sore or injured/);
   expect(screen.getByText('17 of 18 ready')).toBeOnTheScreen();
+});
+
+test('a flagged muscle that is still recovering keeps its ready time', async () => {
+  const context = await createFixtureContext('empty');
+  await saveTestSession(context);
+  await saveCheckIn(context, TODAY, { ...NEUTRAL_CHECK_IN, flaggedMuscles: ['chest'] });
+  await renderApp(context);
+  await pressControl('Muscles', 'tab');
+  expect(getRow(/^Chest$/)).toHaveTextContent(/Flagged.*Ready Sat 16 Jan, 08:00/);
+});
+
+test('deleting the only session ends the preview', async () => {
+  const context = await createFixtureContext('empty');
+  const { id } = await saveTestSession(context);
+  await renderApp(context);
+  await pressControl('Muscles', 'tab');
+  await pressControl(/24 h/, 'radio');
+  await deleteSession(context, id);
+  act(invalidateScreenData);
+  expect(await screen.findByText('18 of 18 ready')).toBeOnTheScreen();
 });
 
 test('with nothing logged the screen offers logging and import', async () => {

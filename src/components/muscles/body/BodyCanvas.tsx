@@ -1,54 +1,56 @@
+import { Spinner } from '@gluestack-ui/themed';
 import { useIsFocused } from '@react-navigation/native';
 import { Canvas } from '@react-three/fiber';
-import { Asset } from 'expo-asset';
 import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
 import { NeutralToneMapping } from 'three';
-import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
-import { BODY_ASSET_ID } from '@/data/bodyAsset';
+import { colors } from '@/theme/tokens';
 import { describeError } from '@/utils/errors';
 
 import { BodyLights } from './BodyLights';
 import { BodyModel, type BodyModelProps } from './BodyModel';
 import { createBodyCamera } from './bodyCamera';
-import { extractBodyGeometries, type BodyGeometries } from './bodyGeometries';
+import type { BodyGeometries } from './bodyGeometries';
 import type { PickMuscle, ViewSize } from './bodyTypes';
+import { loadBodyGeometries } from './loadBodyGeometries';
 import { pickMuscle } from './musclePicking';
 
 const RENDERER_OPTIONS = { toneMapping: NeutralToneMapping, toneMappingExposure: 1.15 };
+/** expo-gl has no event for a context that it fails to create. */
+const START_TIMEOUT_MS = 15_000;
 
 export interface BodyCanvasProps extends BodyModelProps {
   size: ViewSize;
   pickRef: Ref<PickMuscle>;
-  /** Called when the model is loaded and the GL context exists. */
-  onReady: () => void;
-  onLoadError: (message: string) => void;
-}
-
-async function loadBodyGeometries(): Promise<BodyGeometries> {
-  // Resolves a file URI without a network. On Android it copies the resource out of the APK.
-  const asset = await Asset.fromModule(BODY_ASSET_ID).downloadAsync();
-  const gltf = await new GLTFLoader().loadAsync(asset.localUri ?? asset.uri);
-  return extractBodyGeometries(gltf.scene);
+  /** Receives the cause if the model fails to load or GL times out. Must have a stable identity. */
+  onError: (message: string) => void;
 }
 
 /** Draws the body on demand. Importing this module evaluates three. */
 export function BodyCanvas({
   size,
   pickRef,
-  onReady,
-  onLoadError,
+  onError,
   ...modelProps
-}: BodyCanvasProps): ReactElement | null {
+}: BodyCanvasProps): ReactElement {
   const isFocused = useIsFocused();
   const [camera] = useState(() => createBodyCamera());
   const [geometries, setGeometries] = useState<BodyGeometries | null>(null);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     loadBodyGeometries().then(setGeometries, (error: unknown) =>
-      onLoadError(describeError(error, 'Its model couldn’t be loaded.')),
+      onError(describeError(error, 'Its model couldn’t be loaded.')),
     );
-  }, [onLoadError]);
+  }, [onError]);
+
+  useEffect(() => {
+    // Android creates no context for a hidden screen, so only focused time counts.
+    if (isReady || !isFocused) return undefined;
+    const timer = setTimeout(() => onError('It took too long to start.'), START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, isFocused, onError]);
 
   useImperativeHandle(
     pickRef,
@@ -56,16 +58,27 @@ export function BodyCanvas({
       geometries && pickMuscle(geometries, modelProps.rotation.getYaw(), size, point),
   );
 
-  if (!geometries) return null;
   return (
-    <Canvas
-      camera={camera}
-      gl={RENDERER_OPTIONS}
-      frameloop={isFocused ? 'demand' : 'never'}
-      onCreated={onReady}
-    >
-      <BodyLights />
-      <BodyModel geometries={geometries} {...modelProps} />
-    </Canvas>
+    <>
+      {geometries && (
+        <Canvas
+          camera={camera}
+          gl={RENDERER_OPTIONS}
+          frameloop={isFocused ? 'demand' : 'never'}
+          onCreated={() => setIsReady(true)}
+        >
+          <BodyLights />
+          <BodyModel geometries={geometries} {...modelProps} />
+        </Canvas>
+      )}
+      {!isReady && (
+        <Spinner
+          size="large"
+          color={colors.accent}
+          aria-label="Drawing the body"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }

@@ -1,12 +1,11 @@
-import { Spinner } from '@gluestack-ui/themed';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { playSelectionHaptic, Text } from '@/components/ui';
 import type { Muscle } from '@/models/muscle';
-import { colors, FIXED_LAYOUT_FONT_SCALE, spacing } from '@/theme/tokens';
+import { FIXED_LAYOUT_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { BodyBackdrop } from './BodyBackdrop';
 import type { BodyModelProps } from './BodyModel';
@@ -36,7 +35,6 @@ export function BodyViewer({
 }: BodyViewerProps): ReactElement {
   const size = useBodySize();
   const pickRef = useRef<PickMuscle>(null);
-  const [isReady, setIsReady] = useState(false);
 
   const gesture = useBodyGesture(modelProps.rotation, (point) => {
     const muscle = pickRef.current?.(point) ?? null;
@@ -57,20 +55,11 @@ export function BodyViewer({
           <View style={[size, styles.nonInteractive]}>
             <BodyBackdrop {...size} />
             <ErrorBoundary onError={() => onError('Your phone couldn’t start 3D graphics.')}>
-              <LazyBodyCanvas
-                {...modelProps}
-                size={size}
-                pickRef={pickRef}
-                onReady={() => setIsReady(true)}
-                onLoadError={onError}
-              />
+              <LazyBodyCanvas {...modelProps} size={size} pickRef={pickRef} onError={onError} />
             </ErrorBoundary>
           </View>
         </View>
       </GestureDetector>
-      {!isReady && (
-        <Spinner color={colors.accent} aria-label="Drawing the body" style={styles.spinner} />
-      )}
       <View aria-hidden style={[styles.hint, styles.nonInteractive]}>
         <Text variant="detail" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
           Drag to turn{'\n'}Tap a muscle
@@ -86,10 +75,9 @@ export function BodyViewer({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  frame: { alignSelf: 'center' },
   // The native canvas would otherwise claim every touch with its own PanResponder.
   nonInteractive: { pointerEvents: 'none' },
-  spinner: { position: 'absolute' },
   hint: { position: 'absolute', top: spacing.sm, left: 0 },
   callout: { position: 'absolute', top: 0, right: 0, maxWidth: '44%' },
   legend: { position: 'absolute', bottom: spacing.xs, left: 0 },

@@ -21,7 +21,9 @@ export function RecoveryCurveCard({ detail }: { detail: MuscleDetail }): ReactEl
 
   function describePoint(index: number): string {
     const point = points[index];
-    return point ? `${capitalizeText(formatRelativeDateTime(point.x, now))} · ${point.y}%` : '';
+    return point
+      ? `${capitalizeText(formatRelativeDateTime(point.x, now))} · ${Math.round(point.y)}%`
+      : '';
   }
 
   return (
