@@ -35,6 +35,22 @@ test('coach cards and guidance after training', async ({ page }) => {
   await saveScreenshot(page, 'guidance-done', 1400);
 });
 
+for (const [name, muscleLabels] of [
+  ['swap', ['Biceps']],
+  ['flagged', ['Biceps', 'Rear delts', 'Chest', 'Quads']],
+] as const) {
+  test(`coach cards and guidance, ${name}`, async ({ page }) => {
+    await openApp(page);
+    await clickControl(page, 'Sore spots');
+    for (const label of muscleLabels) await clickControl(page, label, 'checkbox');
+    await clickControl(page, 'Save check-in');
+    await page.getByText('Sore or injured', { exact: true }).waitFor();
+    await saveScreenshot(page, `coach-cards-${name}`, 1600);
+    await clickControl(page, 'Guidance');
+    await saveScreenshot(page, `guidance-${name}`, 1900);
+  });
+}
+
 for (const [name, time] of [
   ['late', '21:30'],
   ['past-bedtime', '23:30'],

@@ -5,7 +5,7 @@ import { DataView } from '@/components/common/DataView';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Button, Screen, Text } from '@/components/ui';
 import { decideToday } from '@/domain/coaching/decision';
-import { createInitialInput } from '@/domain/coaching/simulatorInput';
+import { createInitialInput, createSimulationTemplate } from '@/domain/coaching/simulatorInput';
 import { useScreenData } from '@/hooks/useScreenData';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
 import type { SimulatedSession } from '@/models/coaching';
@@ -21,12 +21,13 @@ export function SimulatorScreen({ navigation }: ScreenProps<'Simulator'>): React
   const input =
     state.data &&
     (editedInput ?? createInitialInput(state.data, decideToday(state.data, schedule)));
+  const template = input && state.data && createSimulationTemplate(state.data, input);
 
-  const footer = input && (
+  const footer = template && (
     <>
       <Button
         label="Log this session"
-        onPress={() => navigation.navigate('LogSession', { template: input })}
+        onPress={() => navigation.navigate('LogSession', { template })}
       />
       <Text variant="detail" align="center">
         Nothing here is saved.

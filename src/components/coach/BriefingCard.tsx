@@ -5,6 +5,7 @@ import { Button, Card, CardHeader, showToast, Stack, Text } from '@/components/u
 import { buildBriefing } from '@/domain/coaching/briefing';
 import { getBriefingAction, type BriefingAction } from '@/domain/coaching/briefingAction';
 import { decideToday, isTrainingDecision } from '@/domain/coaching/decision';
+import { getWakingDay } from '@/domain/coaching/wakingDay';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
@@ -44,7 +45,7 @@ function BriefingButton({
     <Button
       label={action.label}
       variant={isPrimary ? 'primary' : 'secondary'}
-      isBusy={swap.isRunning}
+      isBusy={swap.isRunning || logOption.isRunning}
       onPress={handlePress}
     />
   );
@@ -55,6 +56,8 @@ export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactEl
   const decision = decideToday(snapshot, schedule);
   const { headline, sentences } = buildBriefing(snapshot, schedule);
   const action = getBriefingAction(snapshot, decision);
+  const isTrainingAdvised =
+    isTrainingDecision(decision) && getWakingDay(snapshot.now, schedule).phase !== 'pastBedtime';
   return (
     <Card>
       <Stack gap="xs">
@@ -62,7 +65,7 @@ export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactEl
         <Text variant="cardTitle">{headline}</Text>
         <Text>{sentences.join(' ')}</Text>
       </Stack>
-      {action && <BriefingButton action={action} isPrimary={isTrainingDecision(decision)} />}
+      {action && <BriefingButton action={action} isPrimary={isTrainingAdvised} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Stack, Text } from '@/components/ui';
-import { findMatchingPreset, placeDay, reuseDayIds } from '@/domain/training/splitEditing';
+import { findMatchingPreset, insertDay, reuseDayIds } from '@/domain/training/splitEditing';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { SplitDay } from '@/models/split';
 import { createPresetDays } from '@/services/split';
@@ -49,7 +49,7 @@ export function SplitEditor({ days, onChange }: SplitEditorProps): ReactElement 
   }
 
   function moveDay(day: SplitDay, toIndex: number): void {
-    onChange(placeDay(days, day, toIndex));
+    onChange(insertDay(days, day, toIndex));
   }
 
   function dropDay(day: SplitDay, toIndex: number): void {
@@ -59,7 +59,7 @@ export function SplitEditor({ days, onChange }: SplitEditorProps): ReactElement 
 
   function submitDay(day: SplitDay, index: number): void {
     if (edit?.mode === 'restart') replaceDays([day]);
-    else onChange(placeDay(days, day, index));
+    else onChange(insertDay(days, day, index));
     setEdit(null);
   }
 
@@ -91,8 +91,8 @@ export function SplitEditor({ days, onChange }: SplitEditorProps): ReactElement 
         onPress={() => startNewDay('add')}
       />
       <Text variant="detail" align="center">
-        Days repeat in this order, whichever weekdays you train. Tap a day to edit it, or drag its
-        handle to move it.
+        Days repeat in this order, whichever weekdays you train. Tap a day to edit it, or drag to
+        reorder.
       </Text>
       {edit && (
         <SplitDaySheet

@@ -3,13 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
-import { decideToday, type Decision } from '@/domain/coaching/decision';
+import {
+  decideToday,
+  filterFlaggedMuscles,
+  findCompletedSession,
+  type Decision,
+} from '@/domain/coaching/decision';
+import { getWakingDay } from '@/domain/coaching/wakingDay';
 import { getRecoveryStatus } from '@/domain/muscles/fatigue';
-import { MUSCLE_LABELS, type MuscleState } from '@/models/muscle';
+import { useSleepSchedule } from '@/hooks/useSleepSchedule';
+import { MUSCLE_LABELS } from '@/models/muscle';
 import type { TodaySnapshot } from '@/models/today';
-import { useSettingsStore } from '@/stores/settingsStore';
 import { sizes, spacing } from '@/theme/tokens';
 import { RECOVERY_TONES } from '@/theme/tones';
+import { capitalizeText } from '@/utils/format';
 
 import { DayChoiceSheet } from './DayChoiceSheet';
 import { WeekStrip } from './WeekStrip';
@@ -23,7 +30,7 @@ function describePlanChange(decision: Decision): string | null {
     case 'restMuscle':
       return 'Better left for another day';
     case 'swap':
-      return `${decision.day.name} suits today better`;
+      return `${capitalizeText(decision.day.name)} suits today better`;
     case 'lighter':
       return `Go lighter, up to RPE ${decision.maxRpe}`;
     default:
@@ -31,9 +38,14 @@ function describePlanChange(decision: Decision): string | null {
   }
 }
 
-function LimitingMuscle({ state: { muscle, recoveryPct } }: { state: MuscleState }): ReactElement {
+/** A flagged muscle takes precedence, because it limits the day at any recovery percentage. */
+function LimitingMuscle({ snapshot }: { snapshot: TodaySnapshot }): ReactElement | null {
   const navigation = useNavigation();
-  if (recoveryPct === 100)
+  const [flaggedMuscle] = filterFlaggedMuscles(snapshot, snapshot.plan.day?.muscles ?? []);
+  const state = flaggedMuscle ? snapshot.muscles[flaggedMuscle] : snapshot.limitingMuscle;
+  if (!state) return null;
+  const { muscle, recoveryPct } = state;
+  if (!flaggedMuscle && recoveryPct === 100)
     return (
       <Text variant="label" color="green">
         All muscles ready
@@ -44,9 +56,13 @@ function LimitingMuscle({ state: { muscle, recoveryPct } }: { state: MuscleState
       onPress={() => navigation.navigate('MuscleDetail', { muscle })}
       style={styles.limitingMuscle}
     >
-      <Text variant="detail">Limiting muscle</Text>
-      <Text variant="label" color={RECOVERY_TONES[getRecoveryStatus(recoveryPct)]}>
-        {MUSCLE_LABELS[muscle]} {recoveryPct}%
+      <Text variant="detail">{flaggedMuscle ? 'Sore or injured' : 'Limiting muscle'}</Text>
+      <Text
+        variant="label"
+        color={flaggedMuscle ? 'amber' : RECOVERY_TONES[getRecoveryStatus(recoveryPct)]}
+      >
+        {MUSCLE_LABELS[muscle]}
+        {!flaggedMuscle && ` ${recoveryPct}%`}
       </Text>
     </Touchable>
   );
@@ -55,10 +71,10 @@ function LimitingMuscle({ state: { muscle, recoveryPct } }: { state: MuscleState
 export function PlanCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement {
   const navigation = useNavigation();
   const [isChoosingDay, setIsChoosingDay] = useState(false);
-  const { plan, limitingMuscle } = snapshot;
-  const decision = decideToday(snapshot, useSettingsStore());
-  const planChange = describePlanChange(decision);
-  const isDone = plan.isDone || decision.kind === 'done';
+  const schedule = useSleepSchedule();
+  const isDone = findCompletedSession(snapshot, getWakingDay(snapshot.now, schedule)) !== undefined;
+  // Once today is done the card shows the next day, to which today's decision does not apply.
+  const planChange = isDone ? null : describePlanChange(decideToday(snapshot, schedule));
 
   return (
     <Card style={styles.card}>
@@ -78,9 +94,9 @@ export function PlanCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElemen
         </Row>
         <Row justify="space-between" isWrapping>
           <Text variant="screenTitle" style={styles.dayName}>
-            {plan.day?.name ?? 'No split yet'}
+            {snapshot.plan.day?.name ?? 'No split yet'}
           </Text>
-          {limitingMuscle && <LimitingMuscle state={limitingMuscle} />}
+          <LimitingMuscle snapshot={snapshot} />
         </Row>
         {planChange && (
           <Text variant="detailStrong" color="amber">
@@ -118,6 +134,7 @@ const styles = StyleSheet.create({
   dayName: { flexShrink: 1 },
   limitingMuscle: {
     minHeight: sizes.touchTarget,
+    marginLeft: 'auto',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -7,7 +7,7 @@ import { buildRestBriefing } from './restBriefing';
 import { buildTrainingBriefing } from './trainingBriefing';
 import { getWakingDay } from './wakingDay';
 
-/** Words today's decision. */
+/** Returns today's decision as a headline and at most three sentences. */
 export function buildBriefing(snapshot: TodaySnapshot, schedule: SleepSchedule): Briefing {
   const decision = decideToday(snapshot, schedule);
   return isTrainingDecision(decision)

@@ -4,6 +4,7 @@ import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
 
 import { isTrainingDecision, type Decision } from './decision';
+import { formatLogLabel } from './phrases';
 import { listSessionOptions } from './sessionOptions';
 
 export type BriefingAction = { label: string } & (
@@ -26,7 +27,7 @@ export function getBriefingAction(
   const [option] = listSessionOptions(snapshot, decision);
   if (!option) return null;
   const day = isTrainingDecision(decision) ? decision.day : null;
-  const label = `Log ${day?.name ?? option.title.toLowerCase()}`;
+  const label = formatLogLabel(option);
   // The form fills a whole split day from last time, which could bring a flagged muscle back.
   if (!day || snapshot.day.checkIn?.flaggedMuscles.length)
     return { kind: 'logOption', label, option };

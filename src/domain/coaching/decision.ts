@@ -6,6 +6,7 @@ import type { SessionOverview } from '@/models/session';
 import type { SleepSchedule } from '@/models/settings';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
+import { findMaxBy } from '@/utils/collections';
 
 import { getWakingDay, isNearBedtime, listCurrentSessions, type WakingDay } from './wakingDay';
 
@@ -13,13 +14,14 @@ import { getWakingDay, isNearBedtime, listCurrentSessions, type WakingDay } from
 /** One low day is common and only lightens the session; a score below this calls for rest. */
 export const REST_BELOW_SCORE = 25;
 const SWAP_BELOW_RECOVERY_PCT = 60;
-const MAX_RPE = { lighter: 6, asPlanned: 8, push: 9 } as const;
+export const MAX_RPE = { lighter: 6, asPlanned: 8, push: 9 } as const;
 
-/** The muscle that holds the planned day back. */
+/** What limits the planned day. At least one of the two fields has a value. */
 export interface MuscleLimit {
-  state: MuscleState;
-  /** The check-in marks the muscle as sore or injured. */
-  isFlagged: boolean;
+  /** The planned muscles that the check-in marks as sore or injured. */
+  flaggedMuscles: Muscle[];
+  /** The limiting muscle, unless it is ready or flagged. */
+  recoveringMuscle: MuscleState | null;
 }
 
 export type RestDecision =
@@ -52,6 +54,13 @@ export function isMuscleFlagged(snapshot: TodaySnapshot, muscle: Muscle): boolea
   return snapshot.day.checkIn?.flaggedMuscles.includes(muscle) ?? false;
 }
 
+export function filterFlaggedMuscles(
+  snapshot: TodaySnapshot,
+  muscles: readonly Muscle[],
+): Muscle[] {
+  return muscles.filter((muscle) => isMuscleFlagged(snapshot, muscle));
+}
+
 /** Whether the muscle is ready and not flagged. */
 export function isMuscleAvailable(snapshot: TodaySnapshot, muscle: Muscle): boolean {
   return (
@@ -73,12 +82,15 @@ export function shouldProtectSleep(snapshot: TodaySnapshot, wakingDay: WakingDay
   return isNearBedtime(wakingDay) && snapshot.day.readiness?.band === 'low';
 }
 
-/** Returns the latest session that counts as the day's training. */
+/** Returns the session with the highest load among those that count as the day's training. */
 export function findCompletedSession(
   snapshot: TodaySnapshot,
   wakingDay: WakingDay,
 ): SessionOverview | undefined {
-  return listCurrentSessions(snapshot, wakingDay).filter(isMainSession).at(-1);
+  return findMaxBy(
+    listCurrentSessions(snapshot, wakingDay).filter(isMainSession),
+    (session) => session.load,
+  );
 }
 
 function decideRest(snapshot: TodaySnapshot, wakingDay: WakingDay): RestDecision | null {
@@ -92,13 +104,16 @@ function decideRest(snapshot: TodaySnapshot, wakingDay: WakingDay): RestDecision
   return null;
 }
 
-/** Returns a flagged muscle of the planned day, else its limiting muscle unless that is ready. */
+/** Returns null when every planned muscle is available. */
 function findMuscleLimit(snapshot: TodaySnapshot): MuscleLimit | null {
-  const { plan, muscles, limitingMuscle } = snapshot;
-  const flaggedMuscle = plan.day?.muscles.find((muscle) => isMuscleFlagged(snapshot, muscle));
-  if (flaggedMuscle) return { state: muscles[flaggedMuscle], isFlagged: true };
-  if (!limitingMuscle || isMuscleAvailable(snapshot, limitingMuscle.muscle)) return null;
-  return { state: limitingMuscle, isFlagged: false };
+  const { plan, limitingMuscle } = snapshot;
+  const flaggedMuscles = filterFlaggedMuscles(snapshot, plan.day?.muscles ?? []);
+  const isRecovering =
+    limitingMuscle !== null &&
+    limitingMuscle.recoveryPct < RECOVERY_THRESHOLDS.ready &&
+    !flaggedMuscles.includes(limitingMuscle.muscle);
+  if (!isRecovering && flaggedMuscles.length === 0) return null;
+  return { flaggedMuscles, recoveringMuscle: isRecovering ? limitingMuscle : null };
 }
 
 /** Decides by score and time alone, as if every muscle were available. */
@@ -121,11 +136,12 @@ function decideTraining(snapshot: TodaySnapshot, wakingDay: WakingDay): Training
 
   const { maxRpe } = effortDecision;
   const { recoveryPct } = snapshot.limitingMuscle;
+  const flaggedCount = limit.flaggedMuscles.length;
   const alternativeDay = findAlternativeDay(snapshot);
-  if (alternativeDay && (limit.isFlagged || recoveryPct < SWAP_BELOW_RECOVERY_PCT))
+  if (alternativeDay && (flaggedCount > 0 || recoveryPct < SWAP_BELOW_RECOVERY_PCT))
     return { kind: 'swap', day: alternativeDay, plannedDay, limit, maxRpe };
 
-  const isFullyFlagged = plannedDay.muscles.every((muscle) => isMuscleFlagged(snapshot, muscle));
+  const isFullyFlagged = flaggedCount === plannedDay.muscles.length;
   if (isFullyFlagged || recoveryPct < RECOVERY_THRESHOLDS.recovering)
     return { kind: 'restMuscle', day: null, plannedDay, limit, maxRpe };
   return { kind: 'lighter', cause: 'muscle', day: plannedDay, limit, maxRpe: MAX_RPE.lighter };

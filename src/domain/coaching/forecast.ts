@@ -13,7 +13,7 @@ import {
   isTrainingDecision,
   shouldProtectSleep,
 } from './decision';
-import { findRoutine, getUsualStartAfter } from './routine';
+import { findRoutine } from './routine';
 import {
   getWakingDay,
   isAwakePhase,
@@ -92,10 +92,9 @@ function findBestHour(
   wakingDay: WakingDay,
 ): ForecastHour | undefined {
   const { wakeAt, bedAt } = wakingDay;
-  const routine = findRoutine(snapshot, wakingDay);
-  const preferredStart = routine
-    ? getUsualStartAfter(routine, wakeAt)
-    : wakeAt + ((bedAt - wakeAt) * (TIME_OF_DAY.plateauStart + TIME_OF_DAY.plateauEnd)) / 2;
+  const preferredStart =
+    findRoutine(snapshot, wakingDay)?.usualStart ??
+    wakeAt + ((bedAt - wakeAt) * (TIME_OF_DAY.plateauStart + TIME_OF_DAY.plateauEnd)) / 2;
   const bestScore = Math.max(...hours.map((hour) => hour.score));
   return findMaxBy(
     hours.filter((hour) => hour.score === bestScore),

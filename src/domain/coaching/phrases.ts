@@ -1,3 +1,4 @@
+import type { SessionOption } from '@/models/coaching';
 import { MUSCLE_LABELS, type Muscle } from '@/models/muscle';
 import { formatDate, formatList, formatRelativeDate } from '@/utils/format';
 import { countDaysBetween, getMinuteOfDay, HOUR_MS, toLocalDate } from '@/utils/time';
@@ -15,6 +16,11 @@ export function formatMuscleList(muscles: readonly Muscle[]): string {
 /** Returns "your chest is" or "your quads are". */
 export function formatMuscleSubject(muscle: Muscle): string {
   return `your ${formatMuscleName(muscle)} ${SINGULAR_MUSCLES.includes(muscle) ? 'is' : 'are'}`;
+}
+
+/** A split day's name is the user's own text, so it keeps its case. */
+export function formatLogLabel({ title, splitDayId }: SessionOption): string {
+  return `Log ${splitDayId === null ? title.toLowerCase() : title}`;
 }
 
 /** The hours before this one belong to the previous date's night. */

@@ -1,3 +1,4 @@
+import { RECOVERY_THRESHOLDS } from '@/domain/muscles/fatigue';
 import { MUSCLES, type Muscle, type MuscleState } from '@/models/muscle';
 import type { TodaySnapshot } from '@/models/today';
 
@@ -28,14 +29,20 @@ export function listTrainableMuscles(
     .slice(0, MAX_SESSION_MUSCLES);
 }
 
-/** Lists the recovering muscles, soonest ready first, and then the flagged ones. */
-export function listUnavailableMuscles(snapshot: TodaySnapshot): MuscleState[] {
-  return MUSCLES.filter((muscle) => !isMuscleAvailable(snapshot, muscle))
+/** Lists the planned day's muscles that are flagged or fatigued. */
+export function listMusclesToRest(snapshot: TodaySnapshot): Muscle[] {
+  return (snapshot.plan.day?.muscles ?? []).filter(
+    (muscle) =>
+      isMuscleFlagged(snapshot, muscle) ||
+      snapshot.muscles[muscle].recoveryPct < RECOVERY_THRESHOLDS.recovering,
+  );
+}
+
+/** Lists the unflagged muscles that are not ready, soonest ready first. */
+export function listRecoveringMuscles(snapshot: TodaySnapshot): MuscleState[] {
+  return MUSCLES.filter(
+    (muscle) => !isMuscleAvailable(snapshot, muscle) && !isMuscleFlagged(snapshot, muscle),
+  )
     .map((muscle) => snapshot.muscles[muscle])
-    .sort(
-      (left, right) =>
-        Number(isMuscleFlagged(snapshot, left.muscle)) -
-          Number(isMuscleFlagged(snapshot, right.muscle)) ||
-        (left.readyAt ?? 0) - (right.readyAt ?? 0),
-    );
+    .sort((left, right) => (left.readyAt ?? 0) - (right.readyAt ?? 0));
 }

@@ -27,13 +27,14 @@ function describeSessionRecovery(
 function buildDoneBriefing(snapshot: TodaySnapshot, session: SessionOverview): Briefing {
   const { splitDays, plan } = snapshot;
   const dayName = splitDays.find((day) => day.id === session.splitDayId)?.name ?? 'Training';
+  const repetition = plan.day?.id === session.splitDayId ? ' again' : '';
   const effort = session.rpe === null ? '' : ` at RPE ${session.rpe}`;
   return {
-    headline: `${dayName} done, now recover`,
+    headline: `${capitalizeText(dayName)} done, now recover`,
     sentences: [
       `You put in ${formatDuration(session.durationMin)}${effort}, for a load of ${formatNumber(session.load)}.`,
       describeSessionRecovery(snapshot, session),
-      ...(plan.day ? [`Next up is ${plan.day.name}.`] : []),
+      ...(plan.day ? [`Next up is ${plan.day.name}${repetition}.`] : []),
     ],
   };
 }
@@ -48,7 +49,7 @@ function buildLowScoreBriefing(
     cause === 'lowStreak'
       ? `Your last three scores were all low (${formatList(scores)})`
       : `At ${getCoachingScore(snapshot)} you’re far below your normal`;
-  const dayName = snapshot.plan.day?.name ?? 'Training';
+  const dayName = capitalizeText(snapshot.plan.day?.name ?? 'training');
   return {
     headline: cause === 'lowStreak' ? 'Time for a rest day' : 'Make today a recovery day',
     sentences: [

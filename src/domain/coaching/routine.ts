@@ -6,6 +6,7 @@ import {
   addDays,
   countDaysBetween,
   DAY_MIN,
+  DAY_MS,
   getMinuteOfDay,
   getWeekdayIndex,
   toInstant,
@@ -21,8 +22,10 @@ const MIN_WEEKDAY_HISTORY_DAYS = 14;
 const START_STEP_MIN = 5;
 
 export interface Routine {
-  /** The median start, in minutes since midnight. */
-  startMinute: number;
+  /** The median start time, as an instant of the current day. It may be in the past. */
+  usualStart: number;
+  /** The same time on the following day. */
+  nextUsualStart: number;
   /** No recent session fell on today's weekday. */
   isUsualDayOff: boolean;
 }
@@ -32,9 +35,16 @@ function listRoutineSessions({ sessions, day }: TodaySnapshot): SessionOverview[
   const recentSessions = sessions.filter(
     (session) => session.localDate >= firstDate && !session.isStartEstimated,
   );
-  // Walks and stretching would otherwise outvote the times at which the user lifts.
+  // Walks and stretching would otherwise skew the median start of the lifting sessions.
   const mainSessions = recentSessions.filter(isMainSession);
   return mainSessions.length >= MIN_ROUTINE_SESSIONS ? mainSessions : recentSessions;
+}
+
+/** Returns the first instant at or after `earliest` whose local time is `minuteOfDay`. */
+function findNextInstant(minuteOfDay: number, earliest: number): number {
+  const date = toLocalDate(earliest);
+  const instant = toInstant(date, minuteOfDay);
+  return instant >= earliest ? instant : toInstant(addDays(date, 1), minuteOfDay);
 }
 
 export function findRoutine(snapshot: TodaySnapshot, wakingDay: WakingDay): Routine | null {
@@ -42,29 +52,27 @@ export function findRoutine(snapshot: TodaySnapshot, wakingDay: WakingDay): Rout
   const [firstSession] = sessions;
   if (!firstSession || sessions.length < MIN_ROUTINE_SESSIONS) return null;
 
-  // Counted from mid-sleep, so that 23:50 and 00:10 are neighbours.
-  const originMinute = getMinuteOfDay((wakingDay.bedAt + wakingDay.nextWakeAt) / 2);
+  // A day runs from mid-sleep to mid-sleep: 00:10 follows 23:50, and a start before the usual
+  // wake time belongs to the day that it precedes.
+  const { midSleepAt, phase } = wakingDay;
+  const dayStart = phase === 'beforeWake' ? midSleepAt : midSleepAt - DAY_MS;
+  const originMinute = getMinuteOfDay(midSleepAt);
   const medianOffset = findLowerMedian(
     sessions.map(
       ({ start, utcOffsetMin }) =>
         (getMinuteOfDay(start, utcOffsetMin) - originMinute + DAY_MIN) % DAY_MIN,
     ),
   );
+  const startMinute =
+    (Math.round((originMinute + medianOffset) / START_STEP_MIN) * START_STEP_MIN) % DAY_MIN;
 
   const { date } = snapshot.day;
   const weekdayIndex = getWeekdayIndex(date);
   return {
-    startMinute:
-      (Math.round((originMinute + medianOffset) / START_STEP_MIN) * START_STEP_MIN) % DAY_MIN,
+    usualStart: findNextInstant(startMinute, dayStart),
+    nextUsualStart: findNextInstant(startMinute, dayStart + DAY_MS),
     isUsualDayOff:
       countDaysBetween(firstSession.localDate, date) >= MIN_WEEKDAY_HISTORY_DAYS &&
       sessions.every((session) => getWeekdayIndex(session.localDate) !== weekdayIndex),
   };
-}
-
-/** Returns the first usual start time at or after `instant`. */
-export function getUsualStartAfter(routine: Routine, instant: number): number {
-  const date = toLocalDate(instant);
-  const start = toInstant(date, routine.startMinute);
-  return start >= instant ? start : toInstant(addDays(date, 1), routine.startMinute);
 }

@@ -5,9 +5,11 @@ import type { TodaySnapshot } from '@/models/today';
 import { findLowerMedian } from '@/utils/math';
 
 import {
+  filterFlaggedMuscles,
   findAlternativeDay,
   isMuscleFlagged,
   isTrainingDecision,
+  MAX_RPE,
   type Decision,
   type TrainingDecision,
 } from './decision';
@@ -38,7 +40,7 @@ export function getUsualDuration(
 
 function createDayOption(
   snapshot: TodaySnapshot,
-  { kind, maxRpe }: TrainingDecision,
+  { maxRpe }: TrainingDecision,
   day: SplitDay,
   reason: string,
 ): SessionOption {
@@ -49,7 +51,11 @@ function createDayOption(
     sport: null,
     splitDayId: day.id,
     muscles: day.muscles.filter((muscle) => !isMuscleFlagged(snapshot, muscle)),
-    durationMin: getUsualDuration(snapshot, day, kind === 'lighter' ? SHORT_SESSION_SHARE : 1),
+    durationMin: getUsualDuration(
+      snapshot,
+      day,
+      maxRpe === MAX_RPE.lighter ? SHORT_SESSION_SHARE : 1,
+    ),
     maxRpe,
   };
 }
@@ -80,7 +86,7 @@ function describeDayReason(
 ): string {
   if (decision.kind === 'swap')
     return `All of it is ready, and ${decision.plannedDay.name} gets more time.`;
-  const flaggedMuscles = day.muscles.filter((muscle) => isMuscleFlagged(snapshot, muscle));
+  const flaggedMuscles = filterFlaggedMuscles(snapshot, day.muscles);
   if (flaggedMuscles.length > 0)
     return `Your planned day, without ${formatMuscleList(flaggedMuscles)}.`;
   return decision.kind === 'lighter'
@@ -91,6 +97,8 @@ function describeDayReason(
 function listTrainingOptions(snapshot: TodaySnapshot, decision: TrainingDecision): SessionOption[] {
   const { day } = decision;
   const alternativeDay = findAlternativeDay(snapshot);
+  // After a swap the planned day is promised more time, so its ready muscles are excluded too.
+  const dayMuscles = day ? [...day.muscles, ...(snapshot.plan.day?.muscles ?? [])] : [];
   const options = [
     day && createDayOption(snapshot, decision, day, describeDayReason(snapshot, decision, day)),
     alternativeDay && alternativeDay.id !== day?.id
@@ -100,7 +108,7 @@ function listTrainingOptions(snapshot: TodaySnapshot, decision: TrainingDecision
           alternativeDay,
           'Fully ready, if you’d rather change the order.',
         )
-      : createReadyMusclesOption(snapshot, decision, day?.muscles ?? []),
+      : createReadyMusclesOption(snapshot, decision, dayMuscles),
     selectCardioOption(snapshot),
     MOBILITY_OPTION,
   ];

@@ -19,7 +19,7 @@ import { findMaxBy } from '@/utils/collections';
 import { clampNumber, roundNumber } from '@/utils/math';
 import { DAY_MS, toDayNumber } from '@/utils/time';
 
-import { findRoutine, getUsualStartAfter } from './routine';
+import { findRoutine } from './routine';
 import { getWakingDay } from './wakingDay';
 
 // Fitted to 2,064 day pairs from four people's wearables; the mean error is 15 to 16 points.
@@ -33,7 +33,7 @@ export interface Projection {
 
 export interface NextDayOutlook {
   day: SplitDay;
-  /** The next usual start after sleeping or, without a routine, this time tomorrow. */
+  /** The next day's usual start or, without a routine, this time tomorrow. */
   plannedAt: number;
   /** The muscle that is ready last, if it is not ready by `plannedAt`. */
   blocker: { state: MuscleState; readyAt: number } | null;
@@ -76,11 +76,8 @@ function projectNextDay(
   const day =
     splitDayId === null ? snapshot.plan.day : getNextSplitDay(snapshot.splitDays, splitDayId);
   if (!day) return null;
-  const wakingDay = getWakingDay(snapshot.now, schedule);
-  const routine = findRoutine(snapshot, wakingDay);
-  // Before the usual wake time, the waking day that `nextWakeAt` starts is the simulated one.
-  const nextDayStart = wakingDay.nextWakeAt + (wakingDay.phase === 'beforeWake' ? DAY_MS : 0);
-  const plannedAt = routine ? getUsualStartAfter(routine, nextDayStart) : snapshot.now + DAY_MS;
+  const routine = findRoutine(snapshot, getWakingDay(snapshot.now, schedule));
+  const plannedAt = routine?.nextUsualStart ?? snapshot.now + DAY_MS;
   const state = findMaxBy(
     day.muscles.map((muscle) => states[muscle]),
     ({ readyAt }) => readyAt ?? -Infinity,

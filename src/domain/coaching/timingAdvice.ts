@@ -1,10 +1,10 @@
 import type { SleepSchedule } from '@/models/settings';
 import type { TodaySnapshot } from '@/models/today';
-import { formatDate, formatDuration, formatMinuteOfDay, formatTime } from '@/utils/format';
+import { formatDate, formatDuration, formatTime } from '@/utils/format';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { buildForecast, isNearBest, type Forecast } from './forecast';
-import { findRoutine, getUsualStartAfter } from './routine';
+import { findRoutine } from './routine';
 import { getWakingDay, type WakingDay } from './wakingDay';
 
 /** Within this span of the usual start, it is "about" that time. */
@@ -28,8 +28,13 @@ function compareWithUsualStart(forecast: Forecast, usualStart: number, now: numb
   const isUsualNearBest = usualHour !== undefined && isNearBest(usualHour, forecast.bestHour);
 
   if (forecast.marker === 'trainLater') {
-    return isUsualNearBest && usualStart > now
-      ? `Your usual ${usualTime} is in today’s best window.`
+    if (isUsualNearBest && usualStart > now)
+      return `Your usual ${usualTime} is in today’s best window.`;
+    // Starting early costs only the few points of the time-of-day term.
+    const isUsualEarly =
+      usualStart >= now - USUAL_START_TOLERANCE_MS && usualStart < forecast.bestHour.start;
+    return isUsualEarly
+      ? `Your usual ${usualTime} is fine, though ${describeBestTime(forecast)}.`
       : `You usually start around ${usualTime}, but ${describeBestTime(forecast)}.`;
   }
   if (Math.abs(usualStart - now) <= USUAL_START_TOLERANCE_MS)
@@ -55,8 +60,7 @@ export function describeTiming(snapshot: TodaySnapshot, schedule: SleepSchedule)
     const dayOff = `${formatDate(day.date, 'weekday')} is usually a day off for you`;
     return forecast ? `${dayOff}, but if you train, ${describeBestTime(forecast)}.` : `${dayOff}.`;
   }
-  if (!forecast)
-    return routine && `You usually start around ${formatMinuteOfDay(routine.startMinute)}.`;
+  if (!forecast) return routine && `You usually start around ${formatTime(routine.usualStart)}.`;
   if (!routine) return `By the forecast, ${describeBestTime(forecast)}.`;
-  return compareWithUsualStart(forecast, getUsualStartAfter(routine, wakingDay.wakeAt), now);
+  return compareWithUsualStart(forecast, routine.usualStart, now);
 }

@@ -3,8 +3,9 @@ import type { SleepSchedule } from '@/models/settings';
 import type { TodaySnapshot } from '@/models/today';
 import { capitalizeText } from '@/utils/format';
 
-import { getCoachingScore, type MuscleLimit, type TrainingDecision } from './decision';
-import { formatDayPart, formatMuscleList, formatMuscleName, formatMuscleSubject } from './phrases';
+import { getCoachingScore, type TrainingDecision } from './decision';
+import { describeLimit, describeLimitedEffort, getRestMuscleHeadline } from './muscleAdvice';
+import { formatMuscleList } from './phrases';
 import { listTrainableMuscles } from './readyMuscles';
 import { describeScoreReason } from './scoreReason';
 import { describeTiming } from './timingAdvice';
@@ -17,12 +18,6 @@ const PEAK_SCORE = 85;
 
 function wasLowYesterday({ previousDays }: TodaySnapshot): boolean {
   return previousDays.at(-1)?.readiness?.band === 'low';
-}
-
-function describeLimit({ state, isFlagged }: MuscleLimit, now: number): string {
-  if (isFlagged) return `You marked your ${formatMuscleName(state.muscle)} as sore or injured`;
-  const readyTime = state.readyAt === null ? '' : ` (ready ${formatDayPart(state.readyAt, now)})`;
-  return `${capitalizeText(formatMuscleSubject(state.muscle))} ${state.recoveryPct}% recovered${readyTime}`;
 }
 
 function getPlannedHeadline(
@@ -50,7 +45,7 @@ function getHeadline(
     case 'swap':
       return `Swap ${decision.plannedDay.name} for ${dayName}`;
     case 'restMuscle':
-      return `Rest your ${formatMuscleName(decision.limit.state.muscle)} today`;
+      return getRestMuscleHeadline(snapshot, decision.plannedDay);
     case 'lighter':
       if (wakingDay.phase === 'pastBedtime') return `Sleep first, or keep ${dayName} light`;
       return decision.cause === 'muscle' ? `Go easy on ${dayName}` : `Keep ${dayName} light`;
@@ -69,6 +64,10 @@ function describePlannedEffort(
   const { limitingMuscle } = snapshot;
   const instruction =
     kind === 'push' ? `work up to RPE ${maxRpe}` : `train as usual, up to RPE ${maxRpe}`;
+  // No planned muscle is flagged here, but the day's exercises may use one that is.
+  const flaggedMuscles = snapshot.day.checkIn?.flaggedMuscles ?? [];
+  if (flaggedMuscles.length > 0)
+    return `${capitalizeText(instruction)}, but leave out anything that works your ${formatMuscleList(flaggedMuscles)}.`;
   if (!limitingMuscle?.lastTrained)
     return `${capitalizeText(instruction)}, and log it so that Tonus can follow your recovery.`;
   const recovery =
@@ -84,7 +83,11 @@ function describeLowScore(snapshot: TodaySnapshot): string {
 }
 
 /** Returns one sentence on what to train and how hard. */
-function describeEffort(snapshot: TodaySnapshot, decision: TrainingDecision): string {
+function describeEffort(
+  snapshot: TodaySnapshot,
+  decision: TrainingDecision,
+  wakingDay: WakingDay,
+): string {
   const { now } = snapshot;
   const { maxRpe } = decision;
   switch (decision.kind) {
@@ -99,10 +102,9 @@ function describeEffort(snapshot: TodaySnapshot, decision: TrainingDecision): st
       return `${describeLimit(decision.limit, now)}, so ${alternative}.`;
     }
     case 'lighter':
-      if (decision.cause === 'muscle')
-        return `${describeLimit(decision.limit, now)}, so ${decision.limit.isFlagged ? 'leave that work out' : 'take some weight off'} and stop at RPE ${maxRpe}.`;
+      if (decision.cause === 'muscle') return describeLimitedEffort(snapshot, decision, wakingDay);
       if (decision.cause === 'bedtime')
-        return `If you train this late, stop at RPE ${maxRpe} so that it doesn’t cost you sleep.`;
+        return `Hard training this late costs sleep, so stop at RPE ${maxRpe}.`;
       return `${describeLowScore(snapshot)} take some weight off and stop at RPE ${maxRpe}.`;
     default:
       return describePlannedEffort(snapshot, decision);
@@ -114,12 +116,13 @@ export function buildTrainingBriefing(
   decision: TrainingDecision,
   schedule: SleepSchedule,
 ): Briefing {
+  const wakingDay = getWakingDay(snapshot.now, schedule);
   const timing = describeTiming(snapshot, schedule);
   return {
-    headline: getHeadline(snapshot, decision, getWakingDay(snapshot.now, schedule)),
+    headline: getHeadline(snapshot, decision, wakingDay),
     sentences: [
       describeScoreReason(snapshot),
-      describeEffort(snapshot, decision),
+      describeEffort(snapshot, decision, wakingDay),
       ...(timing ? [timing] : []),
     ],
   };

@@ -14,6 +14,8 @@ type DayPhase = 'daytime' | 'late' | 'pastBedtime' | 'beforeWake';
 export interface WakingDay {
   wakeAt: number;
   bedAt: number;
+  /** Halfway between `bedAt` and `nextWakeAt`. */
+  midSleepAt: number;
   nextWakeAt: number;
   phase: DayPhase;
 }
@@ -27,17 +29,19 @@ export function getWakingDay(now: number, schedule: SleepSchedule): WakingDay {
   const nextDate = addDays(wakeDate, 1);
   const bedAt = toInstant(bedMinute > wakeMinute ? wakeDate : nextDate, bedMinute);
   const nextWakeAt = toInstant(nextDate, wakeMinute);
+  const midSleepAt = (bedAt + nextWakeAt) / 2;
   return {
     wakeAt: toInstant(wakeDate, wakeMinute),
     bedAt,
+    midSleepAt,
     nextWakeAt,
-    phase: getDayPhase(now, bedAt, nextWakeAt),
+    phase: getDayPhase(now, bedAt, midSleepAt),
   };
 }
 
-function getDayPhase(now: number, bedAt: number, nextWakeAt: number): DayPhase {
+function getDayPhase(now: number, bedAt: number, midSleepAt: number): DayPhase {
   if (now < bedAt) return bedAt - now < LATE_WINDOW_MS ? 'late' : 'daytime';
-  return now < (bedAt + nextWakeAt) / 2 ? 'pastBedtime' : 'beforeWake';
+  return now < midSleepAt ? 'pastBedtime' : 'beforeWake';
 }
 
 export function isNearBedtime({ phase }: WakingDay): boolean {
@@ -48,12 +52,12 @@ export function isAwakePhase({ phase }: WakingDay): boolean {
   return phase === 'daytime' || phase === 'late';
 }
 
-/** Returns today's sessions and, while a waking day runs past midnight, those since it began. */
+/** Returns today's sessions and, between midnight and mid-sleep, those since the last wake time. */
 export function listCurrentSessions(
   { sessions, day }: TodaySnapshot,
   wakingDay: WakingDay,
 ): SessionOverview[] {
-  const earliestStart = isAwakePhase(wakingDay) ? wakingDay.wakeAt : Infinity;
+  const earliestStart = wakingDay.phase === 'beforeWake' ? Infinity : wakingDay.wakeAt;
   return sessions.filter(
     (session) => session.localDate === day.date || session.start >= earliestStart,
   );

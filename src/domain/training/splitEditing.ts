@@ -37,8 +37,8 @@ export function reuseDayIds(days: readonly SplitDay[], knownDays: readonly Split
   });
 }
 
-/** Inserts `day` at `index`, in place of any day with the same id. */
-export function placeDay(days: readonly SplitDay[], day: SplitDay, index: number): SplitDay[] {
+/** Inserts `day` at `index`, and removes any other day with the same id. */
+export function insertDay(days: readonly SplitDay[], day: SplitDay, index: number): SplitDay[] {
   const otherDays = days.filter((other) => other.id !== day.id);
   return [...otherDays.slice(0, index), day, ...otherDays.slice(index)];
 }

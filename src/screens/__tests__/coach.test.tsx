@@ -49,6 +49,27 @@ describe('briefing', () => {
   });
 });
 
+describe('plan card', () => {
+  test('a flagged muscle replaces “All muscles ready”', async () => {
+    await renderScoredApp((context) =>
+      saveCheckIn(context, TODAY, { ...NEUTRAL_CHECK_IN, flaggedMuscles: ['triceps'] }),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Sore or injured' })).toBeVisible();
+    expect(screen.queryByText('All muscles ready')).toBeNull();
+  });
+
+  test('today’s advice to rest is not shown under the next day', async () => {
+    await renderScoredApp(async (context) => {
+      await saveTestSession(context);
+      await saveCheckIn(context, TODAY, { ...NEUTRAL_CHECK_IN, isSick: true });
+    });
+
+    expect(await screen.findByText('Done today · next up')).toBeVisible();
+    expect(screen.queryByText('Better left for another day')).toBeNull();
+  });
+});
+
 test('adjusting the forecast shows the next hour’s value', async () => {
   await renderScoredApp();
 

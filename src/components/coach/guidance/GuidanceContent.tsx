@@ -8,7 +8,7 @@ import { selectOptionExercises } from '@/domain/coaching/usualExercises';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
 import type { GuidanceData } from '@/services/guidance';
 
-import { ReadyMusclesCard, RecoveringMusclesCard } from './MuscleAvailability';
+import { FlaggedMusclesCard, ReadyMusclesCard, RecoveringMusclesCard } from './MuscleAvailability';
 import { SessionOptionCard } from './SessionOptionCard';
 
 export function GuidanceContent({ snapshot, usualExercises }: GuidanceData): ReactElement {
@@ -34,6 +34,7 @@ export function GuidanceContent({ snapshot, usualExercises }: GuidanceData): Rea
       ))}
       <ReadyMusclesCard snapshot={snapshot} isTrainingDay={isTrainingDay} />
       <RecoveringMusclesCard snapshot={snapshot} />
+      <FlaggedMusclesCard snapshot={snapshot} />
     </>
   );
 }

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { MuscleRecoveryRow } from '@/components/common/MuscleBarRow';
 import { Badge, Button, Card, CardHeader, Chip, ChipGroup, Text } from '@/components/ui';
-import { isMuscleFlagged } from '@/domain/coaching/decision';
 import { formatDayPart, formatMuscleName } from '@/domain/coaching/phrases';
-import { listUnavailableMuscles, rankReadyMuscles } from '@/domain/coaching/readyMuscles';
+import { listRecoveringMuscles, rankReadyMuscles } from '@/domain/coaching/readyMuscles';
 import { RECOVERY_THRESHOLDS } from '@/domain/muscles/fatigue';
 import { createMuscleRoles, MUSCLE_LABELS, MUSCLES, type Muscle } from '@/models/muscle';
 import type { SessionTemplate } from '@/models/session';
@@ -17,8 +16,8 @@ import { MuscleBadges } from './MuscleBadges';
 const RANKING_NOTE = `At least ${RECOVERY_THRESHOLDS.ready}% recovered: your plan first, then what you’ve trained least.`;
 
 function describeFirstReady(snapshot: TodaySnapshot): string {
-  const [state] = listUnavailableMuscles(snapshot);
-  if (!state?.readyAt || isMuscleFlagged(snapshot, state.muscle)) return 'Nothing is ready yet.';
+  const [state] = listRecoveringMuscles(snapshot);
+  if (!state?.readyAt) return 'Nothing is ready yet.';
   return `Nothing is ready yet. Your ${formatMuscleName(state.muscle)} should be first, ${formatDayPart(state.readyAt, snapshot.now)}.`;
 }
 
@@ -99,7 +98,7 @@ export function RecoveringMusclesCard({
   snapshot: TodaySnapshot;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const states = listUnavailableMuscles(snapshot);
+  const states = listRecoveringMuscles(snapshot);
   if (states.length === 0) return null;
   return (
     <Card gap="none">
@@ -109,10 +108,22 @@ export function RecoveringMusclesCard({
           key={state.muscle}
           state={state}
           now={snapshot.now}
-          subtitle={isMuscleFlagged(snapshot, state.muscle) ? 'Marked sore or injured' : undefined}
           onPress={() => navigation.navigate('MuscleDetail', { muscle: state.muscle })}
         />
       ))}
+    </Card>
+  );
+}
+
+/** Shows no percentage, because a flagged muscle is left out even at 100%. */
+export function FlaggedMusclesCard({ snapshot }: { snapshot: TodaySnapshot }): ReactElement | null {
+  const muscles = snapshot.day.checkIn?.flaggedMuscles ?? [];
+  if (muscles.length === 0) return null;
+  return (
+    <Card gap="sm">
+      <CardHeader caption="Sore or injured" />
+      <Text variant="detail">From your check-in, and left out of today’s options.</Text>
+      <MuscleBadges muscles={muscles} />
     </Card>
   );
 }

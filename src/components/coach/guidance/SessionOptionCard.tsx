@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { Badge, Button, Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
 import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
+import { formatLogLabel } from '@/domain/coaching/phrases';
 import { ACTIVITY_LABELS } from '@/models/activity';
 import type { SessionOption, UsualExercise } from '@/models/coaching';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -42,7 +43,7 @@ export function SessionOptionCard({
   isRecommended,
 }: SessionOptionCardProps): ReactElement {
   const navigation = useNavigation();
-  const { title, reason, activityType, muscles, durationMin, maxRpe, splitDayId } = option;
+  const { title, reason, activityType, muscles, durationMin, maxRpe } = option;
   const typeLabel = ACTIVITY_LABELS[activityType];
   return (
     <Card>
@@ -78,7 +79,7 @@ export function SessionOptionCard({
         </>
       )}
       <Button
-        label={`Log ${splitDayId === null ? title.toLowerCase() : title}`}
+        label={formatLogLabel(option)}
         variant={isRecommended ? 'primary' : 'secondary'}
         onPress={() =>
           navigation.navigate('LogSession', { template: createOptionTemplate(option, exercises) })

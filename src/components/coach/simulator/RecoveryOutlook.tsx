@@ -67,14 +67,14 @@ export function NextDayCard({
         <ListRow
           icon="calendar-clock"
           tone="amber"
-          title={`${day.name} would have to wait`}
+          title={`${capitalizeText(day.name)} would have to wait`}
           subtitle={`It’s next in your split, but your ${formatMuscleName(blocker.state.muscle)} wouldn’t be ready until ${formatRelativeDateTime(blocker.readyAt, now)}.`}
         />
       ) : (
         <ListRow
           icon="calendar-check"
           tone="green"
-          title={`${day.name} would be ready`}
+          title={`${capitalizeText(day.name)} would be ready`}
           subtitle={`It’s next in your split, and you could train it ${plannedTime}.`}
         />
       )}

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import {
   selectActivityType,
+  selectMuscles,
   selectSplitDay,
   stepDuration,
   stepRpe,
@@ -55,7 +56,7 @@ function MuscleChoice({ snapshot, input, onChange }: SimulatorInputsProps): Reac
       >
         <MuscleRolePicker
           value={input.muscles}
-          onChange={(muscles) => onChange({ ...input, muscles })}
+          onChange={(muscles) => onChange(selectMuscles(input, muscles, snapshot.splitDays))}
         />
       </Sheet>
     </ChipGroup>

@@ -56,7 +56,7 @@ export function TomorrowCard({
   const { ifResting, withSession } = simulation;
   const notes = [
     hasScore
-      ? 'An estimate. Mornings often differ by 15 points.'
+      ? 'An estimate, often 15 points out.'
       : 'An estimate from a normal day, as you have no score yet.',
     ...(withSession.acwr === null
       ? [`Your load ratio (ACWR) needs ${MIN_HISTORY_DAYS} days of training.`]

@@ -10,7 +10,13 @@ import { buildBriefing } from '../briefing';
 import { decideToday, isTrainingDecision } from '../decision';
 import { buildForecast } from '../forecast';
 import { listSessionOptions } from '../sessionOptions';
-import { buildSnapshot, getStart, SCHEDULE, type SnapshotOptions } from './buildSnapshot';
+import {
+  buildSnapshot,
+  getStart,
+  SCHEDULE,
+  setAllMuscles,
+  type SnapshotOptions,
+} from './buildSnapshot';
 
 beforeAll(() => setRegionalFormat({ locale: 'en-GB', uses24HourClock: true }));
 
@@ -95,6 +101,52 @@ test('the first session after a break starts below the old weights', () => {
 test('a finished day names the session, the slowest muscle and the next day', () => {
   expect(getText({ time: '18:30', sessions: [{ ...getStart(0), splitDayId: 'Push' }] })).toBe(
     'Push done, now recover. You put in 1 h at RPE 8, for a load of 480. Your chest is at 20% and should be ready Saturday evening. Next up is Pull.',
+  );
+});
+
+test('every flagged muscle of the planned day is named', () => {
+  expect(getText({ checkIn: { flaggedMuscles: ['chest', 'triceps'] } })).toContain(
+    'You marked your chest and triceps as sore or injured',
+  );
+});
+
+test('a flagged muscle outside the planned day is named', () => {
+  expect(getText({ checkIn: { flaggedMuscles: ['lower_back'] } })).toContain(
+    'leave out anything that works your lower back',
+  );
+});
+
+test('a fatigued muscle is rested along with a flagged one', () => {
+  expect(
+    getText({
+      recovery: { chest: 40, lats: 79, quads: 79 },
+      checkIn: { flaggedMuscles: ['triceps'] },
+    }),
+  ).toMatch(/^Rest your chest and triceps today\..*chest is 40% recovered and you marked/);
+});
+
+test('the headline names the day when more than two of its muscles need rest', () => {
+  expect(getText({ recovery: setAllMuscles(30) })).toMatch(/^Leave Push for another day/);
+});
+
+test.each([
+  ['ends when the muscle is ready', 60, '(ready this afternoon), so until then take'],
+  ['lasts all day on a low score', 35, '(ready this afternoon), so take'],
+])('a lighter limit %s', (_title, score, expectedText) => {
+  const sessions = [{ ...getStart(2, '07:00'), durationMin: 70 }];
+
+  expect(getText({ scores: [score], sessions })).toContain(expectedText);
+});
+
+test('a morning routine is accepted beside the forecast’s best hour', () => {
+  expect(getText({ time: '07:15', sessions: buildSessions([2, 4, 7, 9], '07:30') })).toContain(
+    'Your usual 07:30 is fine, though your best window is around 15:00',
+  );
+});
+
+test('a usual start before wake time has passed by the afternoon', () => {
+  expect(getText({ time: '14:00', sessions: buildSessions([2, 4, 7, 9], '06:00') })).toContain(
+    'It’s later than your usual 06:00',
   );
 });
 

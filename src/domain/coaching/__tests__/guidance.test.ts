@@ -1,5 +1,5 @@
 import { decideToday } from '../decision';
-import { rankReadyMuscles } from '../readyMuscles';
+import { listRecoveringMuscles, rankReadyMuscles } from '../readyMuscles';
 import { listSessionOptions } from '../sessionOptions';
 import {
   buildSnapshot,
@@ -64,4 +64,26 @@ test('a lighter session takes three quarters of the day’s usual duration', () 
     durationMin: 60,
     maxRpe: 6,
   });
+});
+
+test('a swap on a low day is as short as a lighter session', () => {
+  expect(listOptions({ scores: [35], recovery: { chest: 40 } })[0]).toMatchObject({
+    title: 'Pull',
+    durationMin: 45,
+  });
+});
+
+test('no option after a swap trains the planned day’s muscles', () => {
+  const muscles = listOptions({ recovery: { chest: 40 } }).flatMap((option) => option.muscles);
+
+  expect(muscles).not.toContain('front_delts');
+});
+
+test('a flagged muscle is not listed as recovering', () => {
+  const snapshot = buildSnapshot({
+    recovery: { chest: 40 },
+    checkIn: { flaggedMuscles: ['lats'] },
+  });
+
+  expect(listRecoveringMuscles(snapshot)).toMatchObject([{ muscle: 'chest' }]);
 });

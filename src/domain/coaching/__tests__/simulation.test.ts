@@ -1,7 +1,9 @@
 import type { SimulatedSession } from '@/models/coaching';
 import { HOUR_MS } from '@/utils/time';
 
+import { decideToday } from '../decision';
 import { simulateSession } from '../simulation';
+import { createSimulationTemplate, describeConflict, selectMuscles } from '../simulatorInput';
 import { buildSnapshot, getStart, SCHEDULE } from './buildSnapshot';
 
 const LEG_SESSION: SimulatedSession = {
@@ -78,4 +80,34 @@ test('the next day is blocked by a muscle that the session fatigues', () => {
   });
 
   expect(nextDay?.blocker?.state.muscle).toBe('triceps');
+});
+
+test('the next day starts tomorrow when the usual start precedes wake time', () => {
+  const sessions = [2, 4, 7, 9].map((daysAgo) => getStart(daysAgo, '06:00'));
+
+  const { nextDay } = simulateSession(buildSnapshot({ sessions }), SCHEDULE, LEG_SESSION);
+
+  expect(nextDay?.plannedAt).toBe(getStart(-1, '06:00').start);
+});
+
+test('removing all of a split day’s muscles clears the split day', () => {
+  const { splitDays } = buildSnapshot();
+
+  expect(selectMuscles(LEG_SESSION, { calves: 'primary' }, splitDays).splitDayId).toBe('Legs');
+  expect(selectMuscles(LEG_SESSION, { chest: 'primary' }, splitDays).splitDayId).toBeNull();
+});
+
+test('training the muscle that the briefing rests is reported as a conflict', () => {
+  const snapshot = buildSnapshot({ recovery: { chest: 40 } });
+  const input: SimulatedSession = { ...LEG_SESSION, rpe: 6, muscles: { chest: 'primary' } };
+
+  expect(describeConflict(snapshot, decideToday(snapshot, SCHEDULE), input)).toBe(
+    'Today’s advice is to rest your chest.',
+  );
+});
+
+test('the log form gets no earlier exercises while a muscle is flagged', () => {
+  const snapshot = buildSnapshot({ checkIn: { flaggedMuscles: ['hamstrings'] } });
+
+  expect(createSimulationTemplate(snapshot, LEG_SESSION).topSets).toEqual([]);
 });

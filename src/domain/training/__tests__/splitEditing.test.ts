@@ -1,6 +1,6 @@
 import type { SplitDay } from '@/models/split';
 
-import { placeDay, reuseDayIds } from '../splitEditing';
+import { insertDay, reuseDayIds } from '../splitEditing';
 
 function buildDay(id: string, name = id): SplitDay {
   return { id, name, muscles: ['chest'] };
@@ -27,5 +27,5 @@ test('two days of one name never share an id', () => {
 test('placing an existing day moves it', () => {
   const days = ['a', 'b', 'c'].map((id) => buildDay(id));
 
-  expect(placeDay(days, buildDay('a'), 2).map(({ id }) => id)).toEqual(['b', 'c', 'a']);
+  expect(insertDay(days, buildDay('a'), 2).map(({ id }) => id)).toEqual(['b', 'c', 'a']);
 });
