@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { muscleSchema } from './muscle';
 import { instantSchema, localDateSchema } from './time';
 
-export const MAX_DAY_NAME_LENGTH = 40;
+const MAX_DAY_NAME_LENGTH = 40;
 
 export const splitDaySchema = z.object({
   id: z.string().min(1),
