@@ -7,6 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme/tokens';
@@ -26,7 +27,7 @@ interface SheetProps {
   footer?: ReactNode;
   /**
    * Fills the screen height and leaves scrolling to `children`. Use it for long lists and for
-   * text fields, which then stay above the keyboard.
+   * text fields, because its content ends above the keyboard.
    */
   isFullHeight?: boolean;
 }
@@ -60,6 +61,10 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  // The window is not resized for the keyboard, which would cover the footer and the list's end.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isFullHeight && isVisible ? height : 0,
+  );
   const { isCovered } = useModalLayer();
   useBackHandler(onClose);
 
@@ -87,7 +92,7 @@ function OpenSheet({
       style={[
         styles.content,
         isFullHeight && styles.fill,
-        { paddingBottom: insets.bottom + spacing.lg },
+        { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
       ]}
     >
       <Row>
