@@ -47,7 +47,7 @@ export function Banner({
         { backgroundColor: addAlpha(colors[tone], 0.08), borderColor: addAlpha(colors[tone], 0.3) },
       ]}
     >
-      <Row gap="md">
+      <Row gap="md" align={isActionBelow ? 'flex-start' : 'center'}>
         <Icon name={icon} size="lg" color={tone} />
         <Stack isFlexible align="flex-start">
           <Text variant="label">{title}</Text>

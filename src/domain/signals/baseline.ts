@@ -6,7 +6,7 @@ export const BASELINE_DAYS = 28;
 export const MIN_BASELINE_DAYS = 7;
 
 // Without a floor, 3 bpm after a steady week would cost 60 points.
-export const HRV_SD_FLOOR_SHARE = 0.05;
+const HRV_SD_FLOOR_SHARE = 0.05;
 export const RHR_SD_FLOOR_BPM = 1;
 
 export interface Observation {

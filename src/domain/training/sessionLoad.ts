@@ -25,7 +25,7 @@ type LoadInputs = Pick<
 >;
 
 /** Uses the age in the year of `instant`, so a session's load does not drift as the user ages. */
-export function estimateMaxHr(birthYear: number | null, instant: number): number {
+function estimateMaxHr(birthYear: number | null, instant: number): number {
   if (birthYear === null) return MAX_HR.withoutAge;
   return MAX_HR.ageIntercept - (new Date(instant).getUTCFullYear() - birthYear);
 }
