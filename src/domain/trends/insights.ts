@@ -6,8 +6,19 @@ import { calculateMean, calculateSampleSd } from '@/utils/math';
 import { getDayLoad, type TrendHistory } from './trendDays';
 
 export const MIN_INSIGHT_GROUP_DAYS = 8;
-/** Chance exceeds this many standard errors in about one comparison of twenty. */
-const MIN_STANDARD_ERRORS = 2;
+
+/**
+ * Two-sided critical values of Student's t at p = 0.005, for `dayCount` − 1 degrees of freedom.
+ * A history has two comparisons, so its false positive rate is at most about 1% (Bonferroni).
+ */
+const CRITICAL_VALUES = [
+  { dayCount: 61, standardErrors: 2.91 },
+  { dayCount: 31, standardErrors: 3.03 },
+  { dayCount: 21, standardErrors: 3.15 },
+  { dayCount: 16, standardErrors: 3.29 },
+  { dayCount: 11, standardErrors: 3.58 },
+  { dayCount: 8, standardErrors: 4.03 },
+];
 
 interface Comparison extends Pick<Insight, 'factor' | 'limits'> {
   strainedMornings: ReadinessDay[];
@@ -70,21 +81,25 @@ function compareSleep({ days }: TrendHistory): Comparison {
   };
 }
 
-/** Uses Welch's standard error, which does not assume equal variances. */
-function isClearDifference(left: readonly number[], right: readonly number[]): boolean {
+/** Welch's t-test, with the degrees of freedom of the smaller group as a conservative bound. */
+function isSignificantDifference(left: readonly number[], right: readonly number[]): boolean {
+  const smallerCount = Math.min(left.length, right.length);
+  const criticalValue = CRITICAL_VALUES.find(({ dayCount }) => smallerCount >= dayCount);
+  if (!criticalValue) return false;
   const standardError = Math.sqrt(
     calculateSampleSd(left) ** 2 / left.length + calculateSampleSd(right) ** 2 / right.length,
   );
-  return Math.abs(calculateMean(left) - calculateMean(right)) > MIN_STANDARD_ERRORS * standardError;
+  const difference = Math.abs(calculateMean(left) - calculateMean(right));
+  return difference > criticalValue.standardErrors * standardError;
 }
 
-/** Tests only the first outcome with enough days, because every further test adds false findings. */
+/** Tests only the first outcome with enough days, because each test adds false positives. */
 function testComparison(comparison: Comparison): Insight | null {
   for (const outcome of ['heartScore', 'feel'] as const) {
     const strained = listOutcomes(comparison.strainedMornings, outcome);
     const rested = listOutcomes(comparison.restedMornings, outcome);
     if (Math.min(strained.length, rested.length) < MIN_INSIGHT_GROUP_DAYS) continue;
-    if (!isClearDifference(strained, rested)) return null;
+    if (!isSignificantDifference(strained, rested)) return null;
     return {
       factor: comparison.factor,
       limits: comparison.limits,

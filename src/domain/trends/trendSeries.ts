@@ -1,4 +1,3 @@
-import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
 import type { DateRange, LocalDate } from '@/models/time';
 import type {
   RecordedDay,
@@ -15,6 +14,8 @@ import { calculateMean, roundNumber } from '@/utils/math';
 export const MOVING_AVERAGE_DAYS = 7;
 /** With fewer than most of its days, the average would follow single readings. */
 const MIN_MOVING_AVERAGE_VALUES = 4;
+/** The mean of a smaller share of a period's days does not represent that period. */
+const MIN_PERIOD_COVERAGE = 0.25;
 
 export function getFractionDigits(metric: TrendMetric): number {
   return metric === 'acwr' ? 2 : 0;
@@ -100,6 +101,7 @@ export function calculateMeanChange(current: TrendSeries, previous: TrendSeries)
   if (!mainGroup) return null;
   const [mainKey, currentDays] = mainGroup;
   const previousDays = previous.recordedDays.filter((day) => getKey(day) === mainKey);
-  if (Math.min(currentDays.length, previousDays.length) < MIN_BASELINE_DAYS) return null;
+  const minDayCount = MIN_PERIOD_COVERAGE * current.days.length;
+  if (Math.min(currentDays.length, previousDays.length) < minDayCount) return null;
   return calculateStatistics(currentDays).mean - calculateStatistics(previousDays).mean;
 }

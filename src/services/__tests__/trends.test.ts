@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/utils/time';
+import { FIXTURES } from '@dev/fixtures';
 import { createTestContext, NOW, saveTestSession } from '@dev/testing/builders';
 
 import { loadTrendDetail, loadTrends } from '../trends';
@@ -32,3 +33,16 @@ it('gives the overview and the detail view the same series', async () => {
   for (const series of (await loadTrends(context, 30)).series)
     expect((await loadTrendDetail(context, series.metric, 30)).series).toEqual(series);
 });
+
+it.each([0, 1, 2, 3, 4, 5, 6])(
+  'finds both effects in sample data that ends on weekday offset %i',
+  async (dayOffset) => {
+    const context = await createTestContext();
+    context.clock.now = NOW + dayOffset * DAY_MS;
+    await FIXTURES.established.seedData(context);
+
+    const { insights } = await loadTrends(context, 30);
+
+    expect(insights.map((insight) => insight.factor)).toEqual(['training', 'sleep']);
+  },
+);

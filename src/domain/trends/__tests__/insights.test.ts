@@ -59,21 +59,59 @@ it('leaves sick days out', () => {
   expect(findInsights(buildAlternatingHistory(40, true))).toEqual([]);
 });
 
-it('rarely finds a pattern in pure noise', () => {
-  const historyCount = 400;
-  const dayCount = 180;
-  const insights = Array.from({ length: historyCount }, (_, seed) =>
-    buildHistory(dayCount, (index) => {
-      const noiseIndex = seed * dayCount + index;
-      return {
-        hrvMs: 60 + getNoise(1, noiseIndex, 8),
-        rhrBpm: 54 + getNoise(2, noiseIndex, 2),
-        sleepMin: Math.round(440 + getNoise(3, noiseIndex, 50)),
-        load: getNoise(4, noiseIndex, 1) > 0 ? Math.round(450 + getNoise(5, noiseIndex, 100)) : 0,
-      };
-    }),
-  ).flatMap(findInsights);
+describe('a difference of one rating point', () => {
+  /** The ratings are 2 or 3 after training and 3 or 4 after rest, each equally often. */
+  function buildOverlappingHistory(groupDayCount: number) {
+    return buildHistory(2 * groupDayCount + 1, (index) => {
+      const variation = index % 4 < 2 ? 0 : 1;
+      return index % 2 === 0
+        ? { load: 500, checkIn: { feel: 3 + variation } }
+        : { checkIn: { feel: 2 + variation } };
+    });
+  }
 
-  // Each history has two comparisons, and two standard errors admit about 5% by chance.
-  expect(insights.length / (2 * historyCount)).toBeLessThan(0.07);
+  it('is not reported at 3.7 standard errors with 8 days on each side', () => {
+    expect(findInsights(buildOverlappingHistory(8))).toEqual([]);
+  });
+
+  it('is reported at 4.2 standard errors with 10 days on each side', () => {
+    expect(findInsights(buildOverlappingHistory(10))).toHaveLength(1);
+  });
+});
+
+describe('on pure noise', () => {
+  const HISTORY_COUNT = 400;
+
+  /** Each signal is an independent AR(1) series whose lag-1 correlation is `autocorrelation`. */
+  function buildNoiseHistory(seed: number, dayCount: number, autocorrelation: number) {
+    const previousValues: number[] = [];
+    return buildHistory(dayCount, (index) => {
+      function drawNoise(stream: number): number {
+        const innovation = getNoise(stream, seed * dayCount + index, 1);
+        previousValues[stream] = autocorrelation * (previousValues[stream] ?? 0) + innovation;
+        return previousValues[stream];
+      }
+      return {
+        hrvMs: 60 + 8 * drawNoise(1),
+        rhrBpm: 54 + 2 * drawNoise(2),
+        sleepMin: Math.round(440 + 50 * drawNoise(3)),
+        load: drawNoise(4) > 0 ? Math.round(450 + 100 * drawNoise(5)) : 0,
+      };
+    });
+  }
+
+  it.each([
+    { dayCount: 45, autocorrelation: 0, maxRate: 0.02 },
+    { dayCount: 180, autocorrelation: 0, maxRate: 0.02 },
+    { dayCount: 180, autocorrelation: 0.4, maxRate: 0.04 },
+  ])(
+    'shows an insight in under $maxRate of $dayCount-day histories at autocorrelation $autocorrelation',
+    ({ dayCount, autocorrelation, maxRate }) => {
+      const falsePositiveCount = Array.from({ length: HISTORY_COUNT }, (_, seed) =>
+        findInsights(buildNoiseHistory(seed, dayCount, autocorrelation)),
+      ).filter((insights) => insights.length > 0).length;
+
+      expect(falsePositiveCount / HISTORY_COUNT).toBeLessThan(maxRate);
+    },
+  );
 });

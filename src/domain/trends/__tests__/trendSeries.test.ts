@@ -102,6 +102,17 @@ describe('the change on the previous period', () => {
     expect(calculateChange({}, { hrvMs: 56 })).toBeNull();
   });
 
+  it('is null when only 20 of the previous 180 days have a value', () => {
+    const days = listTrendDays(
+      'hrv',
+      buildHistory(200, () => ({ hrvMs: 60 })),
+    );
+    const current = buildTrendSeries('hrv', days, getTrailingRange(TODAY, 180));
+    const previous = buildTrendSeries('hrv', days, getTrailingRange(addDays(TODAY, -180), 180));
+
+    expect(calculateMeanChange(current, previous)).toBeNull();
+  });
+
   it('is null after a change of watch', () => {
     expect(calculateChange({ hrvMs: 40, source: 'old' }, { hrvMs: 80, source: 'new' })).toBeNull();
   });
