@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -27,6 +28,14 @@ interface ChartScrubberProps extends ChartScrubbing {
 const DRAG_THRESHOLD = 6;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** From iOS 26 a rightward drag anywhere pops the screen, which competes with scrubbing. */
+function useEdgeOnlyBackSwipe(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+}
+
 export function ChartScrubber({
   points,
   scales,
@@ -36,6 +45,7 @@ export function ChartScrubber({
   accessibilityLabel,
   children,
 }: ChartScrubberProps): ReactElement {
+  useEdgeOnlyBackSwipe();
   const lastIndex = points.length - 1;
   const currentIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
 

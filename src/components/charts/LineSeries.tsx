@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { colors, sizes, type ColorName } from '@/theme/tokens';
 
@@ -21,9 +21,21 @@ interface LineSeriesProps {
   testID?: string;
 }
 
-const MUTED_STYLE = { opacity: 0.7, strokeWidth: 1.25 };
-const FULL_STYLE = { opacity: 1, strokeWidth: sizes.stroke };
+const STROKES = {
+  full: { strokeOpacity: 1, strokeWidth: sizes.stroke },
+  muted: { strokeOpacity: 0.7, strokeWidth: 1.25 },
+  dense: { strokeOpacity: 0.5, strokeWidth: 0.75 },
+};
+/** With fewer pixels between neighbours, a muted line would fill the band behind it. */
+const MIN_MUTED_POINT_SPACING = 3;
 const DOT_RADIUS = 2.5;
+
+/** Assumes evenly spaced points, so it measures only the first joined pair. */
+function isDenseLine(segments: readonly ChartPoint[][], scales: ChartScales): boolean {
+  const [first, second] = segments.find((segment) => segment.length > 1) ?? [];
+  if (!first || !second) return false;
+  return scales.x(second.x) - scales.x(first.x) < MIN_MUTED_POINT_SPACING;
+}
 
 /** A line that breaks at gaps, with a dot for each point that has no neighbour. */
 export const LineSeries = memo(function LineSeries({
@@ -34,17 +46,17 @@ export const LineSeries = memo(function LineSeries({
   isMuted = false,
   testID,
 }: LineSeriesProps): ReactElement {
-  const { opacity, strokeWidth } = isMuted ? MUTED_STYLE : FULL_STYLE;
   const segments = splitAtGaps(points, maxGapX);
+  const mutedStroke = isDenseLine(segments, scales) ? STROKES.dense : STROKES.muted;
   const isolatedPoints = segments.filter((segment) => segment.length === 1).flat();
   return (
-    <G opacity={opacity}>
+    <>
       <Path
         testID={testID && `${testID}-line`}
         d={buildLinePath(segments, scales)}
         fill="none"
         stroke={colors[color]}
-        strokeWidth={strokeWidth}
+        {...(isMuted ? mutedStroke : STROKES.full)}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
@@ -53,6 +65,6 @@ export const LineSeries = memo(function LineSeries({
         d={buildDotPath(isolatedPoints, scales, DOT_RADIUS)}
         fill={colors[color]}
       />
-    </G>
+    </>
   );
 });

@@ -97,6 +97,16 @@ describe('a trend’s detail view', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /12 Jan: 62 ms/ });
   });
 
+  it('limits the back swipe to the screen edge', async () => {
+    await openTrends(buildNights(10));
+
+    await pressControl(/^HRV, last 30 days/);
+
+    let nativeScreen = await screen.findByRole('adjustable');
+    while (String(nativeScreen.type) !== 'RNSScreen') nativeScreen = nativeScreen.parent!;
+    expect(nativeScreen).toHaveProp('fullScreenSwipeEnabled', 'false');
+  });
+
   it('links to its article', async () => {
     await openTrends(buildNights(10));
     await pressControl(/^HRV, last 30 days/);
