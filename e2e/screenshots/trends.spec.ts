@@ -74,4 +74,7 @@ test('learn', async ({ page }) => {
   await saveScreenshot(page, 'learn', DETAIL_HEIGHT);
   await clickControl(page, /^How your score works/);
   await saveScreenshot(page, 'article', ARTICLE_HEIGHT);
+  await clickControl(page, 'Back');
+  await clickControl(page, /^Muscle recovery/);
+  await saveScreenshot(page, 'article-recovery', ARTICLE_HEIGHT);
 });

@@ -99,9 +99,9 @@ export const METRIC_DEFINITIONS: Record<TrendMetric, MetricDefinition> = {
     minYSpan: 1,
     tones: { above: 'amber' },
     meanings: {
-      below: `Those ${ACUTE_DAYS} days were lighter than your usual week, as in a deload or a break. That costs no points.`,
-      within: `Those ${ACUTE_DAYS} days were in step with your average week over ${CHRONIC_DAYS} days.`,
-      above: `Those ${ACUTE_DAYS} days were well above your usual week. A ratio over ${ACWR_RANGE.max} lowers your score.`,
+      below: `The previous ${ACUTE_DAYS} days were lighter than your usual week, as in a deload or a break. That costs no points.`,
+      within: `The previous ${ACUTE_DAYS} days were in step with your usual week.`,
+      above: `The previous ${ACUTE_DAYS} days were well above your usual week. A ratio over ${ACWR_RANGE.max} lowers your score.`,
     },
     emptyMessage: `The ratio needs ${MIN_HISTORY_DAYS} days of training history, with a session in the last ${CHRONIC_DAYS}.`,
     sourceScreen: 'LogSession',

@@ -6,7 +6,7 @@ import { SOURCES } from './sources';
 
 export const ACWR_ARTICLE: Article = {
   title: 'ACWR and its limits',
-  summary: 'This week against your usual week.',
+  summary: 'This week against your usual.',
   sections: [
     {
       heading: 'A ratio of two loads',
@@ -23,24 +23,24 @@ export const ACWR_ARTICLE: Article = {
     {
       heading: 'Why people watch it',
       paragraphs: [
-        'In sport research, rapid increases in load have been associated with injury, while a higher long-term load appears to be protective. The ratio is a quick way to notice such an increase.',
+        'Athletes whose workload climbs quickly tend to get hurt more often, and those who have built up a high workload over time seem to get hurt less. That is a link, not proof of a cause. The ratio is a quick way to notice such a climb.',
       ],
     },
     {
       heading: 'Why it is disputed',
       paragraphs: [
-        'The latest week is on both sides of the division, which can create a correlation that is not real (Lolli). When researchers replaced the long-term load with random numbers, they found similar links to injury (Impellizzeri). And in a trial with 482 young footballers, managing load by the ratio did not prevent health problems.',
+        'The latest week is on both sides of the division, which can create a correlation that is not real (Lolli 2019). When researchers replaced the long-term load with random numbers, they found similar links to injury (Impellizzeri 2021). And in a trial with 482 young footballers, managing load by the ratio did not prevent health problems (Dalen-Lorentsen 2021).',
       ],
     },
     {
       heading: 'How to use it',
       paragraphs: [
-        'The ratio cannot tell you whether you will get hurt. Read it as a note that your training has changed quickly, and ask whether you meant it to. A planned hard week will raise it, and a deload will lower it. It also jumps after a holiday, because a normal week is being compared with weeks of very little.',
-        'It only knows the sessions that Tonus has, so a week you forgot to log makes the next one look like a spike.',
+        'The ratio cannot tell you whether you will get hurt. Read it as a note that your training has changed quickly, and ask whether you meant it to. A planned hard week raises it, and a deload lowers it. It can also jump after a holiday, because a normal week is being compared with weeks of very little.',
+        'It only knows the sessions that Tonus has, so a week you forgot to log can make the next one look like a spike.',
       ],
     },
   ],
-  estimates: `The ${ACWR_RANGE.min} to ${ACWR_RANGE.max} range and the ${LOAD_TERM.maxPenalty}-point cost are Tonus’s own estimates.`,
+  estimates: `The ${ACWR_RANGE.min} to ${ACWR_RANGE.max} range and every point that the ratio costs are Tonus’s own estimates.`,
   sources: [
     SOURCES.loadAndInjury,
     SOURCES.acwrCoupling,

@@ -5,19 +5,19 @@ import { SOURCES } from './sources';
 
 export const DOMS_ARTICLE: Article = {
   title: 'Soreness and DOMS',
-  summary: 'Why you ache two days later.',
+  summary: 'The ache that arrives late.',
   sections: [
     {
-      heading: 'It arrives late',
+      heading: 'Worst in the first two days',
       paragraphs: [
         'Delayed onset muscle soreness, or DOMS, is the ache that shows up after you have left the gym. Researchers bring it on with eccentric work, where a muscle lengthens under load, as in the lowering half of a squat.',
-        'In one such study, 26 women were more sore one and two days after eccentric knee exercise than after three and four days (Tufano 2012). So feeling fine on the evening after a hard leg day tells you little about the next two mornings. If you have a match or a heavy session coming up, keep that delay in mind when you plan.',
+        'In one such study, 26 women were more sore one and two days after eccentric knee exercise than after three and four days (Tufano 2012). That is one small study of one exercise, so your own timing may differ. If you have a match or a heavy session coming up, allow for a couple of sore days when you plan.',
       ],
     },
     {
       heading: 'The second time is easier',
       paragraphs: [
-        'One session protects you against the next. In 30 men, a single eccentric workout reduced every measured sign of muscle damage when it was repeated four or eight weeks later, and some signs even at twelve. This is called the repeated bout effect. It is a good reason to go gently the first time you try a lift, and not to judge a programme by how much it aches.',
+        'One session can protect you against the next. Thirty men did an eccentric workout and repeated it some weeks later. After a wait of four or eight weeks, every measured sign of muscle damage was smaller the second time. After twelve, only some were. This is called the repeated bout effect. It is a good reason to go gently the first time you try a lift, and not to judge a programme by how much it aches.',
       ],
     },
     {

@@ -6,7 +6,7 @@ import { SOURCES } from './sources';
 
 export const HRV_ARTICLE: Article = {
   title: 'Heart rate variability',
-  summary: 'What it can and can’t tell a lifter.',
+  summary: 'What it tells a lifter.',
   sections: [
     {
       heading: 'The gaps between beats',
@@ -18,19 +18,19 @@ export const HRV_ARTICLE: Article = {
     {
       heading: 'Compare only with yourself',
       paragraphs: [
-        'Norms from long and short recordings are not interchangeable (Shaffer and Ginsberg 2017), so a friend’s number or an online table says little about yours.',
-        `Tonus averages your readings during sleep and compares the result with your previous ${BASELINE_DAYS} days. Each standard deviation above your average adds ${HRV_POINTS_PER_SD} points, and each one below takes ${HRV_POINTS_PER_SD} away. The count stops at ${MAX_Z_SCORE} either way, which limits the effect of one odd night.`,
+        'What counts as normal depends on how long the recording lasts (Shaffer and Ginsberg 2017), so a friend’s number or an online table says little about yours.',
+        `Tonus averages your readings during sleep and compares the result with your previous ${BASELINE_DAYS} days. Each standard deviation above your average adds ${HRV_POINTS_PER_SD} points, and each one below takes ${HRV_POINTS_PER_SD} away. No night counts for more than ${MAX_Z_SCORE} standard deviations, which limits the effect of an odd reading.`,
       ],
     },
     {
       heading: 'What the research shows',
       paragraphs: [
-        'Endurance training guided by HRV improved HRV more than fixed plans did, but the extra fitness was small and could have been chance (Manresa-Rocamora 2021). That evidence does not come from lifting.',
-        'HRV also does not measure muscle recovery. In ten trained men, changes in HRV after leg press had no clear link to their strength or to a blood marker of muscle damage. Your HRV can look fine while your legs are not, which is why Tonus tracks each muscle separately.',
+        'People who adjusted their endurance training to their HRV ended up with a bigger rise in HRV than people on a set plan. Their lead in fitness was small and could have been chance (Manresa-Rocamora 2021). That evidence does not come from lifting.',
+        'Nor is HRV a reading of your muscles. A small study followed ten trained men after leg press sessions, and their HRV did not clearly track either their strength or a blood marker of muscle damage (Thamm 2019). Your HRV may look fine while your legs are not, which is why Tonus tracks each muscle separately.',
       ],
     },
   ],
-  estimates: `The ${HRV_POINTS_PER_SD} points per standard deviation and the ${BASELINE_DAYS}-day window are Tonus’s own estimates.`,
+  estimates: `The ${HRV_POINTS_PER_SD} points per standard deviation, the limit of ${MAX_Z_SCORE} and the ${BASELINE_DAYS}-day window are Tonus’s own estimates.`,
   sources: [
     SOURCES.hrvMetrics,
     SOURCES.hrvGuidedTraining,

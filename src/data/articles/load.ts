@@ -16,7 +16,7 @@ export const LOAD_ARTICLE: Article = {
     {
       heading: 'Minutes times effort',
       paragraphs: [
-        'Session RPE is your rating of a whole workout, from 1 for very easy to 10 for the hardest you could do. Multiply it by the minutes you trained and you have the session’s load (Foster 2001).',
+        'Session RPE is your rating of a whole workout. In Tonus it runs from 1 for very easy to 10 for all out. Multiply it by the minutes you trained and you have the session’s load (Foster 2001).',
         'It sounds too simple, but a review of 36 studies found the method valid and reliable (Haddad 2017). It also needs no equipment, and it puts squats, circuits and sport on one scale.',
       ],
       rows: EXAMPLE_SESSIONS.map(({ durationMin, rpe }) => [
@@ -34,7 +34,7 @@ export const LOAD_ARTICLE: Article = {
     {
       heading: 'Cardio uses your heart rate',
       paragraphs: [
-        `For cardio, your average heart rate as a share of your maximum takes the place of RPE. The maximum is ${MAX_HR.ageIntercept} minus your age, or ${MAX_HR.withoutAge} until you add a birth year in Settings. Without heart rate, every ${KCAL_PER_LOAD_UNIT} kcal counts as one unit of load. Without either, your rating is used.`,
+        `For cardio, your average heart rate takes the place of RPE: 70% of your maximum counts as a 7. The maximum is ${MAX_HR.ageIntercept} minus your age, or ${MAX_HR.withoutAge} until you add a birth year in Settings. Without heart rate, every ${KCAL_PER_LOAD_UNIT} kcal counts as one unit of load. Without either, your rating is used.`,
       ],
     },
   ],

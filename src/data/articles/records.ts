@@ -11,7 +11,7 @@ const EXAMPLE_SETS = [
 
 export const RECORDS_ARTICLE: Article = {
   title: 'Estimated 1RM and PRs',
-  summary: 'Track strength without maxing out.',
+  summary: 'Strength without maxing out.',
   sections: [
     {
       heading: 'One scale for every set',

@@ -25,27 +25,24 @@ export const RECOVERY_ARTICLE: Article = {
       ],
     },
     {
-      heading: 'Familiar work fades faster',
+      heading: 'Familiarity sets the pace',
       paragraphs: [
-        `Fatigue halves at a steady pace, so most of the recovery comes early. The pace depends on how many sessions used that muscle in the last ${FAMILIARITY_DAYS} days.`,
+        `Fatigue halves at a steady pace, so most of it fades early. The pace depends on how many sessions used that muscle in the ${FAMILIARITY_DAYS} days up to and including that workout.`,
       ],
       rows: [
-        [`New: up to ${familiar - 1}`, `Halves every ${HALF_LIFE_HOURS.new} hours`],
-        [
-          `Familiar: ${familiar} to ${trained - 1}`,
-          `Halves every ${HALF_LIFE_HOURS.familiar} hours`,
-        ],
-        [`Trained: ${trained} or more`, `Halves every ${HALF_LIFE_HOURS.trained} hours`],
+        [`New: up to ${familiar - 1}`, `Halves every ${HALF_LIFE_HOURS.new} h`],
+        [`Familiar: ${familiar} to ${trained - 1}`, `Halves every ${HALF_LIFE_HOURS.familiar} h`],
+        [`Trained: ${trained} or more`, `Halves every ${HALF_LIFE_HOURS.trained} h`],
       ],
     },
     {
       heading: 'Where the model is rough',
       paragraphs: [
-        `The idea has support: in 30 men, one eccentric session reduced the damage from the next. That protection was still there after eight weeks, though, well beyond the ${FAMILIARITY_DAYS} days that Tonus remembers. After a break you may recover sooner than it says.`,
-        'How you train matters too. In ten trained men, taking sets to failure slowed recovery for up to 24 to 48 hours, even with the same total volume (Morán-Navarro 2017). Tonus sees that only through your RPE, so rate those sessions honestly. Use the percentage to choose what to train, then let your warm-up sets have the last word.',
+        `Research points the same way, but does not supply these numbers. Thirty men showed less muscle damage the second time they did an eccentric workout. That protection was still there after eight weeks, well beyond the ${FAMILIARITY_DAYS} days that Tonus remembers. After a break you may recover sooner than it says.`,
+        'How you train matters too. Ten trained men did the same total volume with and without going to failure. After failure, their recovery lagged for as long as one to two days (Morán-Navarro 2017). Tonus sees that only through your RPE, so rate those sessions honestly. Use the percentage to choose what to train, then let your warm-up sets have the last word.',
       ],
     },
   ],
-  estimates: `The halving times, the ${SUPPORTING_PCT}% share and the fatigue scale are Tonus’s own estimates, not measured physiology.`,
+  estimates: `The halving times, the ${SUPPORTING_PCT}% share, the fatigue scale and the limits for fatigued and ready are Tonus’s own estimates, not measured physiology.`,
   sources: [SOURCES.repeatedBout, SOURCES.trainingToFailure],
 };

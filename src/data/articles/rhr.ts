@@ -8,7 +8,7 @@ const EXAMPLE = { meanBpm: 54, sdBpm: 2 };
 
 export const RHR_ARTICLE: Article = {
   title: 'Resting heart rate',
-  summary: 'Why a couple of beats matter.',
+  summary: 'How beats become points.',
   sections: [
     {
       heading: 'One number a day',
@@ -20,7 +20,7 @@ export const RHR_ARTICLE: Article = {
     {
       heading: 'How it becomes points',
       paragraphs: [
-        `Once it has ${MIN_BASELINE_DAYS} readings, Tonus compares each morning with your previous ${BASELINE_DAYS} days. Every standard deviation above your average costs ${RHR_POINTS_PER_SD} points, and every one below earns the same. Suppose you average ${EXAMPLE.meanBpm} bpm and typically vary by ${EXAMPLE.sdBpm}:`,
+        `Once it has ${MIN_BASELINE_DAYS} earlier readings, Tonus compares each morning with your previous ${BASELINE_DAYS} days. Every standard deviation above your average costs ${RHR_POINTS_PER_SD} points, and every one below earns the same. Suppose you average ${EXAMPLE.meanBpm} bpm and typically vary by ${EXAMPLE.sdBpm}:`,
       ],
       rows: [
         [`${EXAMPLE.meanBpm - EXAMPLE.sdBpm} bpm`, `+${RHR_POINTS_PER_SD} points`],
@@ -38,10 +38,10 @@ export const RHR_ARTICLE: Article = {
     {
       heading: 'Follow the longer view',
       paragraphs: [
-        'Your range moves with you, so a slow drift over months barely touches the score. To see one, open the chart in Trends, choose a long range and follow the average. If you change watches, the range starts again, because the new one may not measure the same way.',
+        'Your range moves with you, so a slow drift over months is easy to miss in the score. To see one, open the chart in Trends, choose a long range and follow the average. If your readings start to come from another source, the range starts again, because it may not measure the same way.',
       ],
     },
   ],
-  estimates: `The ${RHR_POINTS_PER_SD} points per standard deviation and the ${RHR_SD_FLOOR_BPM} bpm minimum are Tonus’s own estimates.`,
+  estimates: `The ${RHR_POINTS_PER_SD} points per standard deviation, the ${BASELINE_DAYS}-day window and the ${RHR_SD_FLOOR_BPM} bpm minimum are Tonus’s own estimates.`,
   sources: [SOURCES.selfReports],
 };

@@ -1,3 +1,4 @@
+import { REST_BELOW_SCORE } from '@/domain/coaching/decision';
 import {
   BAND_THRESHOLDS,
   FEEL_POINTS,
@@ -43,17 +44,18 @@ export const SCORE_ARTICLE: Article = {
     {
       heading: 'When something is missing',
       paragraphs: [
-        `A missing signal adds nothing and takes nothing away, and the score is marked partial. HRV and resting heart rate also stay at zero until Tonus has ${MIN_BASELINE_DAYS} days to compare them with. Today’s training never changes this morning’s score.`,
+        `A missing signal adds nothing and takes nothing away, and the score is marked partial. HRV and resting heart rate also count for nothing until Tonus has ${MIN_BASELINE_DAYS} days to compare them with. Today’s training never changes this morning’s score.`,
       ],
     },
     {
       heading: 'Your own verdict counts',
       paragraphs: [
-        'In a review of 56 studies, what athletes reported about themselves followed their training load better than objective measures did, and the two generally did not agree (Saw 2016). So check in honestly, and don’t be surprised when you and your watch differ. One low morning is a reason to go lighter. A run of them is a reason to rest.',
+        'In a review of 56 studies, what athletes reported about themselves followed their training load better than objective measures did, and the two generally did not agree (Saw 2016). So check in honestly, and don’t be surprised when you and your watch differ.',
+        `After one low morning, Tonus suggests a lighter session. It suggests rest after a run of them, or when your score is below ${REST_BELOW_SCORE}.`,
       ],
     },
   ],
   estimates:
-    'The weights, the bands and the hourly forecast are Tonus’s own estimates. No study has tested this score.',
+    'The weights, the bands, the limit for rest and the hourly forecast are Tonus’s own estimates. No study has tested this score.',
   sources: [SOURCES.selfReports],
 };

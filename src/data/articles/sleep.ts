@@ -1,9 +1,12 @@
+import { LATE_WINDOW_MS } from '@/domain/coaching/wakingDay';
 import { SLEEP_TERM } from '@/domain/readiness/score';
 import type { Article } from '@/models/article';
+import { HOUR_MS } from '@/utils/time';
 
 import { SOURCES } from './sources';
 
 const TARGET_HOURS = SLEEP_TERM.targetMin / 60;
+const LATE_WINDOW_HOURS = LATE_WINDOW_MS / HOUR_MS;
 
 export const SLEEP_ARTICLE: Article = {
   title: 'Sleep and training',
@@ -13,7 +16,7 @@ export const SLEEP_ARTICLE: Article = {
       heading: 'How much you need',
       paragraphs: [
         'The American Academy of Sleep Medicine advises adults to sleep seven hours or more on a regular basis.',
-        'Short nights show up in training. Across 69 publications, sleeping six hours or less lowered physical performance by 7.6% on average (Craven 2022). The results varied widely and 89% of the participants were men, so your own figure may be quite different.',
+        'Short nights can show up in training. A review pooled 69 publications in which people had no more than six hours of sleep, and found their physical performance 7.6% worse on average (Craven 2022). The results varied widely and 89% of the participants were men, so your own figure may be quite different.',
       ],
     },
     {
@@ -31,7 +34,8 @@ export const SLEEP_ARTICLE: Article = {
     {
       heading: 'Training in the evening',
       paragraphs: [
-        'Evening exercise generally did not harm sleep in a review of healthy people, though vigorous work that ended within an hour of bed might (Stutz 2019). If the evening is when you can train, train. The forecast takes off only a few points as bedtime nears, and tells you to protect your sleep when it is late and your score is already low.',
+        'On the whole, healthy people slept no worse after an evening workout. The possible exception was a hard one that finished in the last hour before bed (Stutz 2019).',
+        `Tonus is more cautious than that. In the last ${LATE_WINDOW_HOURS} hours before your bedtime, the forecast falls and the briefing suggests a lighter session. If your score is already low, it tells you to protect your sleep instead.`,
       ],
     },
     {
@@ -41,6 +45,6 @@ export const SLEEP_ARTICLE: Article = {
       ],
     },
   ],
-  estimates: `The ${TARGET_HOURS}-hour target, the ${SLEEP_TERM.pointsPerHour} points per hour and the cost of late training are Tonus’s own estimates.`,
+  estimates: `The ${TARGET_HOURS}-hour target, the ${SLEEP_TERM.pointsPerHour} points per hour, the ${LATE_WINDOW_HOURS}-hour window and the cost of late training are Tonus’s own estimates.`,
   sources: [SOURCES.sleepDuration, SOURCES.sleepLoss, SOURCES.eveningExercise],
 };

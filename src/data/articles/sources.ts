@@ -1,13 +1,13 @@
 /** Plain text, because the app opens no links. */
 export const SOURCES = {
   hrvGuidedTraining: 'Manresa-Rocamora 2021, a review of HRV-guided endurance training',
-  hrvAfterLifting: 'A study of HRV and strength after leg press, PubMed Central PMC6888606',
+  hrvAfterLifting: 'Thamm 2019, a study of HRV and strength after leg press',
   hrvMetrics: 'Shaffer and Ginsberg 2017, an overview of HRV metrics and norms',
   sdnnAndRmssd: 'Explanations of SDNN and RMSSD by Bevel and Valencell, both vendors',
   loadAndInjury: 'Research on training load and injury, PubMed Central PMC7534940',
-  acwrCoupling: 'Lolli, British Journal of Sports Medicine, volume 53, page 921',
-  acwrRandomLoads: 'Impellizzeri, doi 10.1007/s40279-020-01378-6',
-  acwrTrial: 'A load-management trial in youth football, reported at klokavskade.no',
+  acwrCoupling: 'Lolli 2019, a critique of how the ratio is calculated',
+  acwrRandomLoads: 'Impellizzeri 2021, an analysis of the ratio with random long-term loads',
+  acwrTrial: 'Dalen-Lorentsen 2021, a trial of load management in youth football',
   sessionRpeMethod: 'Foster 2001, the session RPE method',
   sessionRpeReview: 'Haddad 2017, a review of session RPE',
   selfReports: 'Saw 2016, a review of self-reported and objective measures in athletes',

@@ -5,7 +5,7 @@ import { SOURCES } from './sources';
 
 export const WATCH_ARTICLE: Article = {
   title: 'Good data from your watch',
-  summary: 'Four habits for reliable readings.',
+  summary: 'Four habits that help.',
   sections: [
     {
       heading: 'Wear it to bed',
@@ -22,16 +22,16 @@ export const WATCH_ARTICLE: Article = {
     {
       heading: 'Stay with one device',
       paragraphs: [
-        `Devices calculate HRV in different ways, and values from recordings of different lengths cannot be swapped for each other (Shaffer and Ginsberg 2017). Tonus therefore never mixes sources. A new watch starts a new range, which needs ${MIN_BASELINE_DAYS} days to appear and ${BASELINE_DAYS} to fill.`,
+        `There is more than one way to calculate HRV, and what counts as normal depends on the length of the recording (Shaffer and Ginsberg 2017). Tonus therefore keeps a separate range for each source. A new source needs ${MIN_BASELINE_DAYS} days before its range appears, and ${BASELINE_DAYS} to fill it.`,
       ],
     },
     {
       heading: 'Fill in what it can’t see',
       paragraphs: [
-        'Some watches never share HRV or resting heart rate, and Tonus works with whatever arrives. Add your muscles and RPE to imported strength workouts, because a watch knows neither. Mark sick days in the check-in to keep them out of your ranges. And do check in: self-reports followed training load better than objective measures in a review of 56 studies (Saw 2016).',
+        'Some watches never share HRV or resting heart rate, and Tonus works with whatever arrives. Add your muscles and RPE to imported strength workouts, because they arrive with neither. Mark sick days in the check-in to keep them out of your ranges. And do check in: a review of 56 studies found that athletes’ own ratings moved with their training load more closely than objective measures did (Saw 2016).',
       ],
     },
   ],
   estimates: `The ${MIN_BASELINE_DAYS}-day minimum and the ${BASELINE_DAYS}-day window are Tonus’s own choices.`,
-  sources: [SOURCES.hrvMetrics, SOURCES.selfReports],
+  sources: [SOURCES.hrvMetrics, SOURCES.sdnnAndRmssd, SOURCES.selfReports],
 };
