@@ -33,6 +33,12 @@ export function MuscleBarRow({
   hasChevron = onPress !== undefined,
 }: MuscleBarRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const bar = <ProgressBar share={share} tone={tone} />;
+  const value = (
+    <Text variant="label" align="right" style={styles.value}>
+      {valueText}
+    </Text>
+  );
   const content = (
     <>
       <Stack isFlexible>
@@ -42,12 +48,18 @@ export function MuscleBarRow({
         </Row>
         <Text variant="detail">{subtitle}</Text>
       </Stack>
-      <View style={isCompact ? styles.compactBar : styles.bar}>
-        <ProgressBar share={share} tone={tone} />
-      </View>
-      <Text variant="label" align="right" style={styles.value}>
-        {valueText}
-      </Text>
+      {isCompact ? (
+        // One column leaves the name and subtitle a line each.
+        <Stack gap="xs">
+          {value}
+          {bar}
+        </Stack>
+      ) : (
+        <>
+          <View style={styles.bar}>{bar}</View>
+          {value}
+        </>
+      )}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
@@ -102,7 +114,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.primaryButton,
     paddingVertical: spacing.sm,
   },
-  bar: { width: '26%' },
-  compactBar: { width: '16%' },
-  value: { minWidth: sizes.iconTile },
+  bar: { width: '24%' },
+  value: { minWidth: sizes.touchTarget },
 });
