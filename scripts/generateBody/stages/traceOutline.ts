@@ -20,7 +20,7 @@ const SAMPLE_SPACING = 0.45;
 const SMOOTHING_PASS_COUNT = 4;
 const NEWTON_STEP_COUNT = 8;
 
-export interface OutlineSegment {
+interface OutlineSegment {
   start: Vector;
   end: Vector;
   /** Tangent to the surface, pointing into the panel, as long as the segment. */
