@@ -1,7 +1,7 @@
 import type { HealthWorkout } from '@/models/health';
 
 import type { Sql } from './connection';
-import { selectRows, upsertRows, type Table } from './table';
+import { upsertRows, type Table } from './table';
 
 export const HEALTH_WORKOUTS_TABLE: Table<HealthWorkout> = {
   name: 'health_workouts',
@@ -18,14 +18,6 @@ export const HEALTH_WORKOUTS_TABLE: Table<HealthWorkout> = {
     sessionId: 'plain',
   },
 };
-
-/** Returns the workouts that start from `from` to `to`, by ascending start. */
-export function selectHealthWorkouts(sql: Sql, from: number, to: number): Promise<HealthWorkout[]> {
-  return selectRows(sql, HEALTH_WORKOUTS_TABLE, 'WHERE start BETWEEN ? AND ? ORDER BY start', [
-    from,
-    to,
-  ]);
-}
 
 export function upsertHealthWorkouts(sql: Sql, workouts: readonly HealthWorkout[]): Promise<void> {
   return upsertRows(sql, HEALTH_WORKOUTS_TABLE, workouts);

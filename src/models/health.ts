@@ -9,7 +9,7 @@ const signalKindSchema = z.enum(SIGNAL_KINDS);
 export type SignalKind = z.infer<typeof signalKindSchema>;
 
 export const HEALTH_KINDS = [...SIGNAL_KINDS, 'workout', 'hr', 'energy'] as const;
-export const healthKindSchema = z.enum(HEALTH_KINDS);
+const healthKindSchema = z.enum(HEALTH_KINDS);
 export type HealthKind = z.infer<typeof healthKindSchema>;
 
 export const HEALTH_KIND_LABELS: Record<HealthKind, string> = {

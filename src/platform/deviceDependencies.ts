@@ -3,12 +3,23 @@ import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import type { RegionalFormat } from '@/utils/format';
+
 import type { AppDependencies } from './dependencies';
 
 type CommonDependencies = Pick<
   AppDependencies,
   'storage' | 'appVersion' | 'getNow' | 'createId' | 'hashText' | 'getRegionalFormat'
 >;
+
+function getRegionalFormat(): RegionalFormat {
+  const locale = getLocales()[0].languageTag;
+  // Null means that the system has no preference, so the locale's convention applies.
+  const uses24HourClock =
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+  return { locale, uses24HourClock };
+}
 
 /** Returns the adapters that have one implementation on every platform. */
 export function createDeviceDependencies(): CommonDependencies {
@@ -21,9 +32,6 @@ export function createDeviceDependencies(): CommonDependencies {
     getNow: Date.now,
     createId: randomUUID,
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-    getRegionalFormat: () => ({
-      locale: getLocales()[0].languageTag,
-      uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
-    }),
+    getRegionalFormat,
   };
 }

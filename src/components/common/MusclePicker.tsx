@@ -51,7 +51,7 @@ export function MusclePicker({
 }
 
 /** Moves `muscle` one step along unselected, primary, supporting. */
-export function cycleMuscleRole(roles: MuscleRoles, muscle: Muscle): MuscleRoles {
+function cycleMuscleRole(roles: MuscleRoles, muscle: Muscle): MuscleRoles {
   const { [muscle]: role, ...otherRoles } = roles;
   if (role === 'supporting') return otherRoles;
   return { ...otherRoles, [muscle]: role === 'primary' ? 'supporting' : 'primary' };
