@@ -37,10 +37,13 @@ function buildTermCondition({ word, exerciseIds }: SearchTerm): Condition {
   const pattern = createContainsPattern(word);
   const textMatch = 'name GLOB ? OR notes GLOB ?';
   if (exerciseIds.length === 0) return { source: textMatch, params: [pattern, pattern] };
-  // The unary plus keeps the lookup on the primary key, which reads only this session's sets.
+  // The list of logged exercises is built once, so an exercise without sets costs no seek per session.
   return {
-    source: `${textMatch} OR EXISTS (SELECT 1 FROM top_sets
-      WHERE sessionId = sessions.id AND +exerciseId IN (SELECT value FROM json_each(?)))`,
+    source: `${textMatch} OR EXISTS (
+      SELECT 1 FROM top_sets INDEXED BY top_sets_by_exercise
+      WHERE sessionStart = sessions.start AND sessionId = sessions.id AND exerciseId IN (
+        SELECT value FROM json_each(?)
+        WHERE EXISTS (SELECT 1 FROM top_sets WHERE exerciseId = value)))`,
     params: [pattern, pattern, JSON.stringify(exerciseIds)],
   };
 }
@@ -60,7 +63,11 @@ function buildConditions(query: SessionListQuery): Condition[] {
   if (query.lastDate) conditions.push({ source: 'localDate <= ?', params: [query.lastDate] });
   if (query.activityType)
     conditions.push({ source: 'activityType = ?', params: [query.activityType] });
-  return [...conditions, ...query.terms.map(buildTermCondition)];
+  // SQLite tests subqueries in written order, and fewer exercises reject a session sooner.
+  const terms = [...query.terms].sort(
+    (left, right) => left.exerciseIds.length - right.exerciseIds.length,
+  );
+  return [...conditions, ...terms.map(buildTermCondition)];
 }
 
 /** Returns the sessions that sort after `query.cursor`, by descending start and id. */

@@ -113,6 +113,13 @@ describe('search', () => {
     expect(await listNames({ query })).toEqual(['Heavy day']);
   });
 
+  test('an exercise does not match another session with the same start', async () => {
+    await saveTestSession(context, { name: 'Upper', topSets: [buildTopSet(100, 5)] });
+    await saveTestSession(context, { name: 'Lower', topSets: [buildTopSet(140, 5, 'Back squat')] });
+
+    expect(await listNames({ query: 'squat' })).toEqual(['Lower']);
+  });
+
   test.each(['%', '_', '*', '?', '[', ']', '^', '\\', "'", '"', '💪'])(
     'treats %s as literal text',
     async (character) => {
