@@ -37,7 +37,7 @@ export function selectLatestLoggedSessions(sql: Sql, sessionCount: number): Prom
 }
 
 export interface HistoryCutoff {
-  /** Exclusive upper bound of the session start. */
+  /** The start of the session being logged or edited. */
   before: number;
   excludedSessionId: string | null;
 }
@@ -62,18 +62,27 @@ export function selectLastSets(
   );
 }
 
-/** Returns the best PR e1RM before `cutoff` of each of `exerciseIds` that has one. */
+/**
+ * Returns the e1RM that a session starting at `cutoff.before` must beat, for each of `exerciseIds`
+ * that has one. Stored PRs suffice only up to the excluded session, whose sets can outrank later ones.
+ */
 export async function selectBestE1rms(
   sql: Sql,
   exerciseIds: readonly string[],
-  cutoff: HistoryCutoff,
+  { before, excludedSessionId }: HistoryCutoff,
 ): Promise<Map<string, number>> {
   const rows = await sql.getAllAsync<{ exerciseId: string; e1rm: number }>(
-    `SELECT exerciseId, max(e1rm) AS e1rm FROM top_sets INDEXED BY top_sets_records
-     WHERE exerciseId IN (SELECT value FROM json_each(?)) AND isPR = 1
-       AND sessionStart < ? AND sessionId IS NOT ?
-     GROUP BY exerciseId`,
-    [JSON.stringify(exerciseIds), cutoff.before, cutoff.excludedSessionId],
+    `WITH requested AS (SELECT value FROM json_each(?))
+     SELECT exerciseId, max(e1rm) AS e1rm FROM (
+       SELECT exerciseId, sessionId, sessionStart, e1rm FROM top_sets INDEXED BY top_sets_records
+         WHERE exerciseId IN requested AND isPR = 1
+       UNION ALL
+       SELECT exerciseId, sessionId, sessionStart, e1rm FROM top_sets INDEXED BY top_sets_by_exercise
+         WHERE exerciseId IN requested AND e1rm IS NOT NULL
+           AND sessionStart >= (SELECT start FROM sessions WHERE id = ?)
+     )
+     WHERE sessionStart <= ? AND sessionId IS NOT ? GROUP BY exerciseId`,
+    [JSON.stringify(exerciseIds), excludedSessionId, before, excludedSessionId],
   );
   return new Map(rows.map((row) => [row.exerciseId, row.e1rm]));
 }
