@@ -14,7 +14,6 @@ import type {
   ExerciseDetail,
   ExerciseProgress,
   RecordMetric,
-  RecordSet,
 } from '@/models/records';
 import { toLocalDate } from '@/utils/time';
 
@@ -57,14 +56,6 @@ async function readBests(sql: Sql, exercises: readonly Exercise[]): Promise<Rank
     ...(await readRankedBests(sql, 'assistedReps', assisted)),
     ...(await readRankedBests(sql, 'weight', exercisesWithoutE1rm)),
   ];
-}
-
-/** Returns the session's PR sets in logged order, each with its status and the previous best. */
-export function loadSessionRecords(
-  context: ServiceContext,
-  sessionId: string,
-): Promise<RecordSet[]> {
-  return context.database.read((sql) => selectRecordSets(sql, 'sessionId', sessionId));
 }
 
 /** Returns the current bests of every logged exercise, most recently achieved first. */

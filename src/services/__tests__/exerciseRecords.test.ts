@@ -1,5 +1,6 @@
 import type { TopSetInput } from '@/models/session';
-import { loadExerciseBests, loadExerciseDetail, loadSessionRecords } from '@/services/records';
+import { loadExerciseBests, loadExerciseDetail } from '@/services/records';
+import { loadSessionDetail } from '@/services/sessions/sessionDetail';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
 import { buildTopSet, createTestContext, NOW, saveTestSession } from '@dev/testing/builders';
@@ -23,14 +24,18 @@ async function listBests(query?: string) {
   ]);
 }
 
+async function listSessionRecords(sessionId: string) {
+  return (await loadSessionDetail(context, sessionId))?.exercises.map(({ record }) => record);
+}
+
 test('a session’s record carries its status and the previous best', async () => {
   const first = await saveSets(2, buildTopSet(90, 10));
   const second = await saveSets(1, buildTopSet(60, 10), buildTopSet(120, 5));
 
-  expect(await loadSessionRecords(context, first.id)).toMatchObject([
+  expect(await listSessionRecords(first.id)).toMatchObject([
     { status: 'former', e1rm: 120, previousE1rm: null },
   ]);
-  expect(await loadSessionRecords(context, second.id)).toMatchObject([
+  expect(await listSessionRecords(second.id)).toMatchObject([
     { status: 'current', position: 1, e1rm: 140, previousE1rm: 120 },
   ]);
 });
