@@ -27,7 +27,7 @@ const getItemType = (item: ListItem): string => item.type;
 
 /** One list serves both views, so that switching between them leaves the header in place. */
 export function HistoryList({ browser }: { browser: HistoryBrowser }): ReactElement {
-  const { selection, pages, bests } = browser;
+  const { selection, updateSelection, recap, pages, bests } = browser;
   const showsSessions = selection.view === 'sessions';
   const today = toLocalDate(useAppContext().getNow());
   const items = useMemo(() => {
@@ -49,7 +49,14 @@ export function HistoryList({ browser }: { browser: HistoryBrowser }): ReactElem
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={<HistoryHeader {...browser} />}
+      ListHeaderComponent={
+        <HistoryHeader
+          {...recap}
+          selection={selection}
+          updateSelection={updateSelection}
+          hasListError={pages.errorMessage !== null}
+        />
+      }
       ListEmptyComponent={
         <View style={styles.empty}>
           <DataView<unknown>

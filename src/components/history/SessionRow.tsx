@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { FigureRow } from '@/components/common/FigureRow';
 import { getSessionIcon } from '@/components/common/sessionIcons';
@@ -24,8 +24,12 @@ function listFacts(session: SessionListItem, today: LocalDate): string[] {
   return facts;
 }
 
-/** A row for a `ListCard` that opens the session's detail screen. */
-export function SessionRow({ session }: { session: SessionListItem }): ReactElement {
+/** A row for a `ListCard` that opens the session. Memoised, because each page rebuilds the list. */
+export const SessionRow = memo(function SessionRow({
+  session,
+}: {
+  session: SessionListItem;
+}): ReactElement {
   const navigation = useNavigation();
   const facts = listFacts(session, toLocalDate(useAppContext().getNow()));
   const load = formatNumber(session.load);
@@ -48,4 +52,4 @@ export function SessionRow({ session }: { session: SessionListItem }): ReactElem
       {needsMuscles && <Badge label={ADD_MUSCLES_LABEL} tone="accent" icon="plus" />}
     </FigureRow>
   );
-}
+});
