@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Divider, Icon, IconButton, ListRow, Row, Stack, Text, TextField } from '@/components/ui';
@@ -20,6 +20,9 @@ interface ExerciseSearchProps {
   /** Offers to edit each custom exercise. */
   onEdit?: ((exercise: Exercise) => void) | undefined;
 }
+
+/** Anchoring to a row would scroll past better matches that a new query puts above it. */
+const ROW_ANCHORING = { disabled: true };
 
 /** A search field over a virtualised list that fills its parent. */
 export function ExerciseSearch({
@@ -44,31 +47,39 @@ export function ExerciseSearch({
     />
   );
 
-  function renderExercise({ item: exercise }: { item: Exercise }): ReactElement {
-    const isRecent = recentIds.includes(exercise.id);
-    return (
-      <Row gap="none">
-        <Stack isFlexible>
-          <ListRow
-            title={exercise.name}
-            subtitle={describeExercise(exercise)}
-            accessibilityLabel={exercise.name}
-            trailing={isRecent && <Icon name="history" />}
-            hasChevron={false}
-            onPress={() => onSelect(exercise)}
-          />
-        </Stack>
-        {onEdit && index.isCustom(exercise.id) && (
-          <IconButton
-            icon="pencil-outline"
-            accessibilityLabel={`Edit ${exercise.name}`}
-            isPlain
-            onPress={() => onEdit(exercise)}
-          />
-        )}
-      </Row>
-    );
-  }
+  const listRef = useRef<FlashListRef<Exercise>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [name]);
+
+  const renderExercise = useCallback(
+    ({ item: exercise }: { item: Exercise }): ReactElement => {
+      const isRecent = recentIds.includes(exercise.id);
+      return (
+        <Row gap="none">
+          <Stack isFlexible>
+            <ListRow
+              title={exercise.name}
+              subtitle={describeExercise(exercise)}
+              accessibilityLabel={exercise.name}
+              trailing={isRecent && <Icon name="history" />}
+              hasChevron={false}
+              onPress={() => onSelect(exercise)}
+            />
+          </Stack>
+          {onEdit && index.isCustom(exercise.id) && (
+            <IconButton
+              icon="pencil-outline"
+              accessibilityLabel={`Edit ${exercise.name}`}
+              isPlain
+              onPress={() => onEdit(exercise)}
+            />
+          )}
+        </Row>
+      );
+    },
+    [index, recentIds, onSelect, onEdit],
+  );
 
   return (
     <Stack isFlexible gap="xs">
@@ -84,8 +95,7 @@ export function ExerciseSearch({
       />
       {createRow}
       <FlashList
-        // A new query starts at the best match, not at the previous scroll offset.
-        key={name}
+        ref={listRef}
         data={exercises}
         keyExtractor={(exercise) => exercise.id}
         renderItem={renderExercise}
@@ -95,6 +105,7 @@ export function ExerciseSearch({
             No exercise matches “{name}”. Try fewer words.
           </Text>
         }
+        maintainVisibleContentPosition={ROW_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
