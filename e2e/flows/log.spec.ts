@@ -40,3 +40,16 @@ test('an error below the fold is scrolled into view', async ({ page }) => {
   await clickControl(page, 'Save session');
   await expect(page.getByText('A name can have up to 200 characters.')).toBeInViewport();
 });
+
+test('each target of a set is at least 44 pt wide on a 375 pt phone', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openApp(page);
+  await clickControl(page, 'Log');
+
+  for (const field of ['weight', 'reps']) {
+    const minus = (await page.getByLabel(`Decrease Barbell row ${field}`).boundingBox())!;
+    const plus = (await page.getByLabel(`Increase Barbell row ${field}`).boundingBox())!;
+    const valueWidth = plus.x - (minus.x + minus.width);
+    expect(Math.min(minus.width, valueWidth, plus.width)).toBeGreaterThanOrEqual(44);
+  }
+});

@@ -15,7 +15,9 @@ interface ExerciseHistoriesState extends ScreenData<ExerciseHistories> {
 }
 
 /** Loads what came before the draft's start for each of its exercises. */
-export function useExerciseHistories(draft: SessionDraft): ExerciseHistoriesState {
+export function useExerciseHistories(
+  draft: Pick<SessionDraft, 'exercises' | 'sessionId' | 'start'>,
+): ExerciseHistoriesState {
   const context = useAppContext();
   const before = draft.start ?? Number.MAX_SAFE_INTEGER;
   const excludedSessionId = draft.sessionId;

@@ -56,12 +56,15 @@ export function useSessionDraft(
     [context],
   );
 
-  function changeActivityType(activityType: ActivityType): void {
-    // Browsing the types of an untouched new form creates nothing worth a draft.
-    const isUntouched = sessionId === null && draft.changedAt === null;
-    const applyChange: UpdateDraft = isUntouched ? setDraft : updateDraft;
-    applyChange((previous) => selectActivityType(previous, activityType, data));
-  }
+  // Browsing the types of an untouched new form creates nothing worth a draft.
+  const isUntouched = sessionId === null && draft.changedAt === null;
+  const changeActivityType = useCallback(
+    (activityType: ActivityType) => {
+      const applyChange: UpdateDraft = isUntouched ? setDraft : updateDraft;
+      applyChange((previous) => selectActivityType(previous, activityType, data));
+    },
+    [isUntouched, updateDraft, data],
+  );
 
   function clearStoredDraft(): void {
     setStoredDraft(context, sessionId, null).catch(reportStorageError);

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui';
@@ -10,7 +10,10 @@ interface ActivityTypeChipsProps {
   onChange: (activityType: ActivityType) => void;
 }
 
-export function ActivityTypeChips({ value, onChange }: ActivityTypeChipsProps): ReactElement {
+export const ActivityTypeChips = memo(function ActivityTypeChips({
+  value,
+  onChange,
+}: ActivityTypeChipsProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   function revealChip(x: number): void {
@@ -44,7 +47,7 @@ export function ActivityTypeChips({ value, onChange }: ActivityTypeChipsProps): 
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },

@@ -1,52 +1,68 @@
 import { useState, type ReactElement } from 'react';
 
 import { Banner, ConfirmDialog } from '@/components/ui';
-import { resolveDraftStart } from '@/domain/log/draftTime';
+import type { LocalDate } from '@/models/time';
 import { formatRelativeDate, formatRelativeDateTime } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
 
-import type { FormProps } from './formProps';
-
-interface DraftBannerProps extends FormProps {
+interface DraftBannerProps {
+  now: number;
   changedAt: number;
+  /** The date that saving would give the session; null for an edit. */
+  newSessionDate: LocalDate | null;
+  draftName: string;
   /** The draft is shown in place of a session that another screen passed. */
   hasTemplate: boolean;
   onReset: () => void;
 }
 
-/** Says that the form opened on a draft, and warns when that draft is not for today. */
+/**
+ * Says that the form opened on a draft, and warns when that draft is not for today. With a
+ * template, it opens by asking which of the two to log.
+ */
 export function DraftBanner({
-  data,
-  draft,
+  now,
   changedAt,
+  newSessionDate,
+  draftName,
   hasTemplate,
   onReset,
 }: DraftBannerProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const today = toLocalDate(data.now);
-  const date = toLocalDate(resolveDraftStart(draft, data.now));
-  const isPastDay = draft.sessionId === null && date !== today;
-  const advice = hasTemplate
-    ? 'Finish it, or start over with the session you just chose.'
-    : 'Carry on where you left off.';
+  const [isConfirming, setIsConfirming] = useState(hasTemplate);
+  const today = toLocalDate(now);
+  const isPastDay = newSessionDate !== null && newSessionDate !== today;
+  const changeTime = formatRelativeDateTime(changedAt, now);
+  const dialogText = hasTemplate
+    ? {
+        title: 'You have an unsaved session',
+        message: `“${draftName}” is still a draft from ${changeTime}. Finish it first, or replace it with the session you just chose.`,
+        confirmLabel: 'Replace draft',
+        cancelLabel: 'Finish draft',
+      }
+    : {
+        title: 'Discard this draft?',
+        message: 'Everything you entered in it will be lost.',
+        confirmLabel: 'Discard draft',
+      };
   return (
     <>
       <Banner
         icon="file-restore-outline"
         tone={isPastDay ? 'amber' : 'accent'}
-        title={`Draft from ${formatRelativeDateTime(changedAt, data.now)}`}
+        title={`Draft from ${changeTime}`}
         message={
           isPastDay
-            ? `It will be logged for ${formatRelativeDate(date, today)}. Change the start if that’s wrong.`
-            : advice
+            ? `It will be logged for ${formatRelativeDate(newSessionDate, today)}. Change the start if that’s wrong.`
+            : 'Carry on where you left off.'
         }
-        action={{ label: 'Start over', onPress: () => setIsConfirming(true) }}
+        action={{
+          label: hasTemplate ? 'Replace' : 'Start over',
+          onPress: () => setIsConfirming(true),
+        }}
       />
       <ConfirmDialog
+        {...dialogText}
         isOpen={isConfirming}
-        title="Discard this draft?"
-        message="Everything you entered in it will be lost."
-        confirmLabel="Discard draft"
         onConfirm={onReset}
         onCancel={() => setIsConfirming(false)}
       />

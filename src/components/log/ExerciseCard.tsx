@@ -48,7 +48,6 @@ function E1rmHint({ preview, unit }: { preview: E1rmPreview; unit: WeightUnit })
   );
 }
 
-/** Memoised, so that a keystroke renders only the card that it changes. */
 export const ExerciseCard = memo(function ExerciseCard({
   entry,
   exerciseIndex,
@@ -79,7 +78,8 @@ export const ExerciseCard = memo(function ExerciseCard({
               key={setIndex}
               label={entry.sets.length > 1 ? `${name} set ${setIndex + 1}` : name}
               draftSet={draftSet}
-              position={{ exerciseIndex, setIndex }}
+              exerciseIndex={exerciseIndex}
+              setIndex={setIndex}
               activeKey={activeField?.setIndex === setIndex ? activeField.key : null}
               {...rowProps}
             />

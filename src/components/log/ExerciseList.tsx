@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { ExercisePicker } from '@/components/exercises/ExercisePicker';
 import { Banner, Button } from '@/components/ui';
@@ -9,27 +9,41 @@ import {
   removeExercise,
   removeSet,
 } from '@/domain/log/draftExercises';
-import { isSetField } from '@/domain/log/numericFields';
+import type { DraftErrors } from '@/domain/log/draftInput';
+import type { SetField } from '@/domain/log/numericFields';
 import { useAction } from '@/hooks/useAction';
 import { useExerciseHistories } from '@/hooks/useExerciseHistories';
 import type { Exercise } from '@/models/exercise';
 
 import { ExerciseCard } from './ExerciseCard';
 import { RemoveSetsSheet } from './RemoveSetsSheet';
-import type { FormProps } from './formProps';
+import type { SectionProps } from './formProps';
 
-export function ExerciseList({
-  draft,
+interface ExerciseListProps extends SectionProps<'exercises' | 'sessionId' | 'start' | 'unit'> {
+  errors: DraftErrors;
+  /** Null unless the keypad edits a set. */
+  activeField: SetField | null;
+}
+
+export const ExerciseList = memo(function ExerciseList({
+  exercises,
+  sessionId,
+  start,
+  unit,
   errors,
   activeField,
   updateDraft,
   activateField,
-}: FormProps): ReactElement {
-  const { data: loaded, errorMessage, reload, loadLastSets } = useExerciseHistories(draft);
+}: ExerciseListProps): ReactElement {
+  const {
+    data: loaded,
+    errorMessage,
+    reload,
+    loadLastSets,
+  } = useExerciseHistories({ exercises, sessionId, start });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
-  const removalEntry = removalIndex === null ? undefined : draft.exercises[removalIndex];
-  const activeSetField = activeField && isSetField(activeField) ? activeField : null;
+  const removalEntry = removalIndex === null ? undefined : exercises[removalIndex];
 
   const openRemoval = useCallback(
     (exerciseIndex: number) => {
@@ -42,14 +56,14 @@ export function ExerciseList({
   const adding = useAction(async (exercise: Exercise) => {
     setIsPickerOpen(false);
     const { index, lastSets } = await loadLastSets(exercise.name);
-    const existingIndex = findExerciseIndex(draft, exercise, index);
-    const existingSets = draft.exercises[existingIndex]?.sets;
+    const existingIndex = findExerciseIndex(exercises, exercise, index);
+    const existingSets = exercises[existingIndex]?.sets;
     if (existingSets) {
       updateDraft((previous) => addSet(previous, existingIndex));
       activateField({ key: 'weight', exerciseIndex: existingIndex, setIndex: existingSets.length });
     } else {
       updateDraft((previous) => addExercise(previous, exercise, lastSets));
-      activateField({ key: 'weight', exerciseIndex: draft.exercises.length, setIndex: 0 });
+      activateField({ key: 'weight', exerciseIndex: exercises.length, setIndex: 0 });
     }
   }, 'The exercise couldn’t be added.');
 
@@ -63,15 +77,15 @@ export function ExerciseList({
           action={{ label: 'Retry', onPress: reload }}
         />
       )}
-      {draft.exercises.map((entry, exerciseIndex) => (
+      {exercises.map((entry, exerciseIndex) => (
         <ExerciseCard
           key={entry.name}
           entry={entry}
           exerciseIndex={exerciseIndex}
           exercise={loaded?.index.findByName(entry.name)}
           history={loaded?.histories.get(entry.name)}
-          unit={draft.unit}
-          activeField={activeSetField?.exerciseIndex === exerciseIndex ? activeSetField : null}
+          unit={unit}
+          activeField={activeField?.exerciseIndex === exerciseIndex ? activeField : null}
           errors={errors}
           updateDraft={updateDraft}
           activateField={activateField}
@@ -97,7 +111,7 @@ export function ExerciseList({
       {removalIndex !== null && removalEntry && loaded && (
         <RemoveSetsSheet
           entry={removalEntry}
-          unit={draft.unit}
+          unit={unit}
           onRemoveSet={(setIndex) => {
             setRemovalIndex(null);
             updateDraft((previous) => removeSet(previous, removalIndex, setIndex));
@@ -111,4 +125,4 @@ export function ExerciseList({
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 
 import { Keypad } from '@/components/ui';
 import {
@@ -23,27 +23,31 @@ export function FieldKeypad({
   updateDraft,
   activateField,
 }: FormProps & { field: NumericField }): ReactElement {
-  const [typedField, setTypedField] = useState<NumericField | null>(null);
+  const typedFieldRef = useRef<NumericField | null>(null);
   const text = getFieldText(draft, field);
   const nextField = getNextField(draft, sections, field);
   const exerciseName = isSetField(field) ? draft.exercises[field.exerciseIndex]?.name : undefined;
 
-  function editText(getText: (text: string) => string): void {
-    setTypedField(field);
-    updateDraft((previous) =>
-      setFieldText(previous, field, getText(getFieldText(previous, field))),
-    );
-  }
-
-  function typeCharacter(character: string): void {
-    const isAppending = typedField === field;
-    editText((previousText) => appendCharacter(isAppending ? previousText : '', character));
-  }
-
-  function stepValue(direction: 1 | -1): void {
-    setTypedField(null);
-    updateDraft((previous) => stepField(previous, field, direction));
-  }
+  // Stable callbacks, so that a keystroke does not render the keys.
+  const keyHandlers = useMemo(() => {
+    function editText(getText: (text: string) => string): void {
+      typedFieldRef.current = field;
+      updateDraft((previous) =>
+        setFieldText(previous, field, getText(getFieldText(previous, field))),
+      );
+    }
+    return {
+      onCharacter(character: string): void {
+        const isAppending = typedFieldRef.current === field;
+        editText((previousText) => appendCharacter(isAppending ? previousText : '', character));
+      },
+      onBackspace: () => editText((previousText) => previousText.slice(0, -1)),
+      onStep(direction: 1 | -1): void {
+        typedFieldRef.current = null;
+        updateDraft((previous) => stepField(previous, field, direction));
+      },
+    };
+  }, [field, updateDraft]);
 
   return (
     <Keypad
@@ -53,9 +57,7 @@ export function FieldKeypad({
       decimalSeparator={field.key === 'weight' ? getDecimalSeparator() : null}
       stepText={toNumericText(getFieldStep(field, draft.unit))}
       nextLabel={nextField ? 'Next' : 'Done'}
-      onCharacter={typeCharacter}
-      onBackspace={() => editText((previousText) => previousText.slice(0, -1))}
-      onStep={stepValue}
+      {...keyHandlers}
       onNext={() => activateField(nextField)}
       onClose={() => activateField(null)}
     />

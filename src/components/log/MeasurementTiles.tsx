@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { FieldError, Row, Stack } from '@/components/ui';
-import { resolveDraftStart } from '@/domain/log/draftTime';
 import { selectStart } from '@/domain/log/draftWorkouts';
 import { useAppContext } from '@/hooks/useAppContext';
 import { formatRelativeDate, formatTime } from '@/utils/format';
@@ -9,12 +8,24 @@ import { toLocalDate } from '@/utils/time';
 
 import { ValueTile } from './ValueTile';
 import { EMPTY_VALUE, FIELD_LABELS, getFieldUnit } from './fieldLabels';
-import type { FormProps } from './formProps';
+import type { FormProps, SectionProps } from './formProps';
 
-function StartTile({ data, draft, errors, updateDraft, activateField }: FormProps): ReactElement {
+type NumberKey = 'durationMin' | 'avgHr' | 'energyKcal';
+
+interface MeasurementTilesProps
+  extends SectionProps<NumberKey>, Pick<FormProps, 'errors' | 'activeField'> {
+  start: number;
+}
+
+function StartTile({
+  data,
+  start,
+  errors,
+  updateDraft,
+  activateField,
+}: MeasurementTilesProps): ReactElement {
   const { DateTimePicker, getNow } = useAppContext();
   const [openedAt, setOpenedAt] = useState<number | null>(null);
-  const start = resolveDraftStart(draft, data.now);
   const utcOffsetMin =
     start === data.storedSession?.start ? data.storedSession.utcOffsetMin : undefined;
 
@@ -55,18 +66,19 @@ function StartTile({ data, draft, errors, updateDraft, activateField }: FormProp
 
 function NumberTile({
   fieldKey,
-  draft,
+  data,
   errors,
   activeField,
   activateField,
-}: FormProps & { fieldKey: 'durationMin' | 'avgHr' | 'energyKcal' }): ReactElement {
-  const text = draft[fieldKey];
+  ...values
+}: MeasurementTilesProps & { fieldKey: NumberKey }): ReactElement {
+  const text = values[fieldKey];
   return (
     <ValueTile
       fieldId={fieldKey}
       label={FIELD_LABELS[fieldKey]}
       value={text || EMPTY_VALUE}
-      unit={getFieldUnit(fieldKey, text, draft.unit)}
+      unit={getFieldUnit(fieldKey, text, data.unit)}
       isActive={activeField?.key === fieldKey}
       isInvalid={errors.has(fieldKey)}
       onPress={() => activateField({ key: fieldKey })}
@@ -75,7 +87,9 @@ function NumberTile({
 }
 
 /** Start and duration and, where the type uses them, heart rate and energy. */
-export function MeasurementTiles(form: FormProps): ReactElement {
+export const MeasurementTiles = memo(function MeasurementTiles(
+  form: MeasurementTilesProps,
+): ReactElement {
   return (
     <>
       <Stack gap="xs">
@@ -98,4 +112,4 @@ export function MeasurementTiles(form: FormProps): ReactElement {
       )}
     </>
   );
-}
+});

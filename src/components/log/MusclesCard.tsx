@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MuscleRoleChip, MuscleRolePicker } from '@/components/common/MusclePicker';
@@ -17,18 +17,16 @@ import { listMuscles, type MuscleRoles } from '@/models/muscle';
 import { colors } from '@/theme/tokens';
 
 import { FieldAnchor } from './FieldAnchor';
-import type { FormProps } from './formProps';
+import type { SectionProps } from './formProps';
 
-export function MusclesCard({
-  draft,
-  errors,
+export const MusclesCard = memo(function MusclesCard({
+  muscles: roles,
+  error,
   updateDraft,
   activateField,
-}: FormProps): ReactElement {
+}: SectionProps<'muscles'> & { error: string | undefined }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const roles = draft.muscles;
   const muscles = [...listMuscles(roles, 'primary'), ...listMuscles(roles, 'supporting')];
-  const error = errors.get('muscles');
 
   function openPicker(): void {
     activateField(null);
@@ -73,6 +71,6 @@ export function MusclesCard({
       </Sheet>
     </FieldAnchor>
   );
-}
+});
 
 const styles = StyleSheet.create({ invalid: { borderColor: colors.red } });

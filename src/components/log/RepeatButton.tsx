@@ -7,7 +7,7 @@ import type { SessionWithSets } from '@/models/session';
 import { capitalizeText, formatCount, formatDuration, formatRelativeDate } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
 
-import type { FormProps } from './formProps';
+import type { SectionProps } from './formProps';
 
 const LABEL = 'Repeat last';
 
@@ -25,10 +25,11 @@ function describeSession(session: SessionWithSets, now: number): string {
 /** Offers the latest session of each kind. Absent until there is one. */
 export function RepeatButton({
   data,
-  draft,
+  activityType,
+  splitDayId,
   updateDraft,
   activateField,
-}: FormProps): ReactElement | null {
+}: SectionProps<'activityType' | 'splitDayId'>): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const isCompact = useIsCompact();
   if (data.recentSessions.length === 0) return null;
@@ -53,7 +54,7 @@ export function RepeatButton({
       <Sheet title={LABEL} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Text>Replaces the exercises, muscles, duration and effort in this form.</Text>
         <Stack>
-          {listRepeatableSessions(draft, data).map((session) => (
+          {listRepeatableSessions({ activityType, splitDayId }, data).map((session) => (
             <ListRow
               key={session.id}
               icon={getSessionIcon(session)}

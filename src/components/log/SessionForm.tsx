@@ -1,9 +1,7 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
-import { StackHeader } from '@/components/common/StackHeader';
-import { Card, EffortScale, Screen } from '@/components/ui';
-import { setDraftValues } from '@/domain/log/draftChanges';
+import { Screen } from '@/components/ui';
 import {
   calculateDraftLoad,
   toSessionInput,
@@ -14,24 +12,22 @@ import { getFormSections } from '@/domain/log/formSections';
 import { getFieldId, type NumericField } from '@/domain/log/numericFields';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { useSessionExit } from '@/hooks/useSessionExit';
+import type { ActivityType } from '@/models/activity';
 import type { SessionTemplate } from '@/models/session';
 import type { SessionFormData } from '@/models/sessionForm';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { spacing } from '@/theme/tokens';
+import { toLocalDate } from '@/utils/time';
 
 import { ActivityTypeChips } from './ActivityTypeChips';
-import { DetailCards } from './DetailCards';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftBanner } from './DraftBanner';
-import { ExerciseList } from './ExerciseList';
 import { AnchorContext, useFieldScroll } from './FieldAnchor';
 import { FieldKeypad } from './FieldKeypad';
-import { MeasurementTiles } from './MeasurementTiles';
-import { MusclesCard } from './MusclesCard';
-import { RepeatButton } from './RepeatButton';
+import { FormHeader } from './FormHeader';
 import { SaveBar } from './SaveBar';
-import { SourceCard } from './SourceCard';
-import type { FormProps } from './formProps';
+import { SessionFields } from './SessionFields';
+import type { FormProps, StableFormProps } from './formProps';
 
 interface SessionFormProps {
   title: string;
@@ -43,18 +39,31 @@ const NO_ERRORS: DraftErrors = new Map();
 
 export function SessionForm({ title, data, template }: SessionFormProps): ReactElement {
   const birthYear = useSettingsStore((settings) => settings.birthYear);
-  const { draft, updateDraft, ...draftState } = useSessionDraft(data, template);
+  const { draft, updateDraft, changeActivityType, ...draftState } = useSessionDraft(data, template);
   const exit = useSessionExit(draft, draftState.clearStoredDraft);
   const { anchorViews, scrollRef, contentRef, scrollToField } = useFieldScroll();
   const [activeField, setActiveField] = useState<NumericField | null>(null);
   const [isShowingErrors, setIsShowingErrors] = useState(false);
   const isEditing = draft.sessionId !== null;
+  const input = toSessionInput(draft, data);
   const errors = validateDraft(draft, data);
+  const sections = useMemo(
+    () => getFormSections(draft.activityType, data.storedSession),
+    [draft.activityType, data.storedSession],
+  );
 
   const activateField = useCallback((field: NumericField | null) => {
     if (field) Keyboard.dismiss();
     setActiveField(field);
   }, []);
+
+  const selectType = useCallback(
+    (activityType: ActivityType) => {
+      setActiveField(null);
+      changeActivityType(activityType);
+    },
+    [changeActivityType],
+  );
 
   useEffect(() => {
     if (activeField) scrollToField(getFieldId(activeField));
@@ -63,7 +72,7 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
   function submitDraft(): void {
     const [firstError] = errors;
     if (!firstError) {
-      void exit.saveInput(toSessionInput(draft, data));
+      void exit.saveInput(input);
       return;
     }
     const [fieldId, message] = firstError;
@@ -73,23 +82,24 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
     AccessibilityInfo.announceForAccessibility(message);
   }
 
+  const stableProps: StableFormProps = { data, sections, updateDraft, activateField };
   const form: FormProps = {
-    data,
+    ...stableProps,
     draft,
-    sections: getFormSections(draft.activityType, data.storedSession),
     errors: isShowingErrors && errors.size > 0 ? errors : NO_ERRORS,
     activeField,
-    updateDraft,
-    activateField,
   };
 
   return (
     <Screen
       scrollRef={scrollRef}
       header={
-        <StackHeader title={title} isModal>
-          <RepeatButton {...form} />
-        </StackHeader>
+        <FormHeader
+          {...stableProps}
+          title={title}
+          activityType={draft.activityType}
+          splitDayId={draft.splitDayId}
+        />
       }
       footer={
         activeField ? (
@@ -108,8 +118,10 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {draftState.restoredChangedAt !== null && (
             <DraftBanner
-              {...form}
+              now={data.now}
               changedAt={draftState.restoredChangedAt}
+              newSessionDate={isEditing ? null : toLocalDate(input.start)}
+              draftName={input.name}
               hasTemplate={template !== undefined}
               onReset={() => {
                 activateField(null);
@@ -117,25 +129,8 @@ export function SessionForm({ title, data, template }: SessionFormProps): ReactE
               }}
             />
           )}
-          <ActivityTypeChips
-            value={draft.activityType}
-            onChange={(activityType) => {
-              activateField(null);
-              draftState.changeActivityType(activityType);
-            }}
-          />
-          <SourceCard {...form} />
-          <MeasurementTiles {...form} />
-          <Card>
-            <EffortScale
-              value={draft.rpe}
-              onChange={(rpe) => updateDraft((previous) => setDraftValues(previous, { rpe }))}
-              onClear={() => updateDraft((previous) => setDraftValues(previous, { rpe: null }))}
-            />
-          </Card>
-          {form.sections.hasExercises && <ExerciseList {...form} />}
-          <MusclesCard {...form} />
-          <DetailCards {...form} />
+          <ActivityTypeChips value={draft.activityType} onChange={selectType} />
+          <SessionFields {...form} />
         </View>
       </AnchorContext>
       <DiscardDialog exit={exit} isEditing={isEditing} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FieldError, Row, Stack, Stepper, Text, Touchable } from '@/components/ui';
@@ -15,19 +15,23 @@ interface SetRowProps extends Pick<FormProps, 'errors' | 'updateDraft' | 'activa
   /** Names the row for screen readers. */
   label: string;
   draftSet: DraftSet;
-  position: Omit<SetField, 'key'>;
+  exerciseIndex: number;
+  setIndex: number;
   unit: WeightUnit;
   activeKey: SetField['key'] | null;
 }
 
 /** On a narrower screen the values would touch their buttons, so the weight gets its own line. */
 const MIN_SINGLE_LINE_WIDTH = 375;
+/** Three touch targets and the border. */
+const MIN_STEPPER_WIDTH = 3 * sizes.touchTarget + 2 * sizes.hairline;
 
 /** Weight, repetitions and how many such sets. */
-export function SetRow({
+export const SetRow = memo(function SetRow({
   label,
   draftSet,
-  position,
+  exerciseIndex,
+  setIndex,
   unit,
   activeKey,
   errors,
@@ -36,6 +40,7 @@ export function SetRow({
 }: SetRowProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const position = { exerciseIndex, setIndex };
   const getId = (key: SetField['key']): string => getFieldId({ ...position, key });
   const getLabel = (key: SetField['key']): string => `${label} ${FIELD_LABELS[key].toLowerCase()}`;
 
@@ -85,13 +90,13 @@ export function SetRow({
       ))}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Borrows from the card's padding, so that each of the seven targets is wide enough.
-  row: { marginHorizontal: -spacing.xs },
-  weight: { flex: 1.12 },
-  reps: { flex: 1 },
+  row: { marginHorizontal: -spacing.sm },
+  weight: { flex: 1.12, minWidth: MIN_STEPPER_WIDTH },
+  reps: { flex: 1, minWidth: MIN_STEPPER_WIDTH },
   fullWidth: { width: '100%' },
   setCount: {
     flexGrow: 1,

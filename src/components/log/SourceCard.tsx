@@ -1,23 +1,27 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ListCard, SelectRow } from '@/components/ui';
-import { findAttachedWorkout, listCompatibleWorkouts } from '@/domain/log/draftWorkouts';
+import { listCompatibleWorkouts } from '@/domain/log/draftWorkouts';
 import { selectSplitDay } from '@/domain/log/suggestions';
+import type { HealthWorkout } from '@/models/health';
 
 import { SportRow } from './SportRow';
 import { AttachedWorkoutRow, AttachWorkoutRow } from './WorkoutRow';
-import type { FormProps } from './formProps';
+import type { SectionProps } from './formProps';
+
+interface SourceCardProps extends SectionProps<'activityType' | 'sport' | 'splitDayId'> {
+  attachedWorkout: HealthWorkout | undefined;
+}
 
 const NO_DAY = 'none';
 
 /** The choices that fill in the rest of the form: split day, sport and health workout. */
-export function SourceCard(form: FormProps): ReactElement | null {
-  const { data, draft, sections, updateDraft } = form;
-  const attachedWorkout = findAttachedWorkout(draft, data);
-  const workouts = attachedWorkout ? [] : listCompatibleWorkouts(data.workouts, draft.activityType);
+export const SourceCard = memo(function SourceCard(form: SourceCardProps): ReactElement | null {
+  const { data, sections, activityType, splitDayId, attachedWorkout, updateDraft } = form;
+  const workouts = attachedWorkout ? [] : listCompatibleWorkouts(data.workouts, activityType);
   const dayOptions = data.splitDays.map(({ id, name }) => ({
     value: id,
-    label: id === data.plannedDayId && draft.sessionId === null ? `${name} · planned` : name,
+    label: id === data.plannedDayId && !data.storedSession ? `${name} · planned` : name,
   }));
 
   const rows = [
@@ -28,7 +32,7 @@ export function SourceCard(form: FormProps): ReactElement | null {
         title="Split day"
         icon="calendar-week"
         options={[...dayOptions, { value: NO_DAY, label: 'Not part of my split' }]}
-        value={dayOptions.find(({ value }) => value === draft.splitDayId)?.value ?? NO_DAY}
+        value={dayOptions.find(({ value }) => value === splitDayId)?.value ?? NO_DAY}
         onChange={(value) => {
           form.activateField(null);
           updateDraft((previous) =>
@@ -41,4 +45,4 @@ export function SourceCard(form: FormProps): ReactElement | null {
     workouts.length > 0 && <AttachWorkoutRow key="attach" {...form} workouts={workouts} />,
   ];
   return rows.some(Boolean) ? <ListCard>{rows}</ListCard> : null;
-}
+});

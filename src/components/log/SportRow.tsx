@@ -6,22 +6,23 @@ import { selectSport } from '@/domain/log/draftSport';
 import { listSports } from '@/domain/log/formSections';
 import { SPORT_DEFINITIONS, type Sport } from '@/models/sport';
 
-import type { FormProps } from './formProps';
+import type { SectionProps } from './formProps';
 
-export function SportRow({ draft, updateDraft }: FormProps): ReactElement {
+export function SportRow({
+  activityType,
+  sport,
+  updateDraft,
+}: SectionProps<'activityType' | 'sport'>): ReactElement {
   const options: Option<Sport | 'none'>[] = [
     { value: 'none', label: 'Not set' },
-    ...listSports(draft.activityType).map((sport) => ({
-      value: sport,
-      label: SPORT_DEFINITIONS[sport].label,
-    })),
+    ...listSports(activityType).map((value) => ({ value, label: SPORT_DEFINITIONS[value].label })),
   ];
   return (
     <SelectRow
       title="Sport"
-      icon={getSessionIcon(draft)}
+      icon={getSessionIcon({ activityType, sport })}
       options={options}
-      value={draft.sport ?? 'none'}
+      value={sport ?? 'none'}
       onChange={(value) =>
         updateDraft((previous) => selectSport(previous, value === 'none' ? null : value))
       }

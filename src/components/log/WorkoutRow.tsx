@@ -14,7 +14,7 @@ import {
   formatRelativeDateTime,
 } from '@/utils/format';
 
-import type { FormProps } from './formProps';
+import type { StableFormProps } from './formProps';
 
 function describeWorkout(workout: HealthWorkout, now: number): string {
   const measurements = [
@@ -30,7 +30,7 @@ export function AttachedWorkoutRow({
   workout,
   data,
   updateDraft,
-}: FormProps & { workout: HealthWorkout }): ReactElement {
+}: StableFormProps & { workout: HealthWorkout }): ReactElement {
   // An imported session is its workout, so detaching the two would count it twice.
   const isDetachable = data.storedSession?.origin !== 'health';
   return (
@@ -56,7 +56,7 @@ export function AttachWorkoutRow({
   workouts,
   data,
   updateDraft,
-}: FormProps & { workouts: readonly HealthWorkout[] }): ReactElement {
+}: StableFormProps & { workouts: readonly HealthWorkout[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectWorkout(workout: HealthWorkout): void {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -86,6 +86,55 @@ function Key({
   );
 }
 
+const DigitKeys = memo(function DigitKeys({
+  decimalSeparator,
+  onCharacter,
+  onBackspace,
+}: Pick<KeypadProps, 'decimalSeparator' | 'onCharacter' | 'onBackspace'>): ReactElement {
+  return (
+    <Stack gap="sm" style={styles.digitColumns}>
+      {DIGIT_ROWS.map((digits) => (
+        <Row key={digits}>
+          {[...digits].map((digit) => (
+            <Key key={digit} label={digit} onPress={() => onCharacter(digit)} />
+          ))}
+        </Row>
+      ))}
+      <Row>
+        {decimalSeparator === null ? (
+          <Stack isFlexible />
+        ) : (
+          <Key
+            label={decimalSeparator}
+            accessibilityLabel="Decimal separator"
+            onPress={() => onCharacter(decimalSeparator)}
+          />
+        )}
+        <Key label="0" onPress={() => onCharacter('0')} />
+        <Key label="Delete digit" onPress={onBackspace}>
+          <Icon name="backspace-outline" size="lg" color="text" />
+        </Key>
+      </Row>
+    </Stack>
+  );
+});
+
+const StepKeys = memo(function StepKeys({
+  stepText,
+  onStep,
+}: Pick<KeypadProps, 'stepText' | 'onStep'>): ReactElement {
+  return (
+    <>
+      <Row>
+        <Key label={`+${stepText}`} appearance="step" onPress={() => onStep(1)} />
+      </Row>
+      <Row>
+        <Key label={`−${stepText}`} appearance="step" onPress={() => onStep(-1)} />
+      </Row>
+    </>
+  );
+});
+
 /** A numeric keypad with step and next keys, for a screen's footer. Android Back closes it. */
 export function Keypad({
   label,
@@ -118,37 +167,13 @@ export function Keypad({
         />
       </Row>
       <Row align="stretch">
-        <Stack gap="sm" style={styles.digitColumns}>
-          {DIGIT_ROWS.map((digits) => (
-            <Row key={digits}>
-              {[...digits].map((digit) => (
-                <Key key={digit} label={digit} onPress={() => onCharacter(digit)} />
-              ))}
-            </Row>
-          ))}
-          <Row>
-            {decimalSeparator === null ? (
-              <Stack isFlexible />
-            ) : (
-              <Key
-                label={decimalSeparator}
-                accessibilityLabel="Decimal separator"
-                onPress={() => onCharacter(decimalSeparator)}
-              />
-            )}
-            <Key label="0" onPress={() => onCharacter('0')} />
-            <Key label="Delete digit" onPress={onBackspace}>
-              <Icon name="backspace-outline" size="lg" color="text" />
-            </Key>
-          </Row>
-        </Stack>
+        <DigitKeys
+          decimalSeparator={decimalSeparator}
+          onCharacter={onCharacter}
+          onBackspace={onBackspace}
+        />
         <Stack gap="sm" isFlexible>
-          <Row>
-            <Key label={`+${stepText}`} appearance="step" onPress={() => onStep(1)} />
-          </Row>
-          <Row>
-            <Key label={`−${stepText}`} appearance="step" onPress={() => onStep(-1)} />
-          </Row>
+          <StepKeys stepText={stepText} onStep={onStep} />
           <Key label={nextLabel} appearance="next" onPress={onNext} />
         </Stack>
       </Row>

@@ -1,13 +1,18 @@
+import { getCustomName } from '@/domain/log/createDraft';
 import type { SessionDetail } from '@/models/history';
 import type { SessionTemplate } from '@/models/session';
 
 /** Copies what was trained. Feel, notes and measurements belong to the original session alone. */
-export function createRepeatTemplate({ session, exercises }: SessionDetail): SessionTemplate {
-  const { activityType, name, sport, durationMin, rpe, muscles, patterns, equipment, splitDayId } =
+export function createRepeatTemplate({
+  session,
+  exercises,
+  splitDays,
+}: SessionDetail): SessionTemplate {
+  const { activityType, sport, durationMin, rpe, muscles, patterns, equipment, splitDayId } =
     session;
   return {
     activityType,
-    name,
+    name: getCustomName(session, splitDays),
     sport,
     durationMin,
     rpe,

@@ -23,7 +23,7 @@ export function getDefaultSessionName(
 }
 
 /** A default name becomes empty, so that it follows a change of day, sport or type. */
-function getCustomName(session: Session, splitDays: readonly SplitDay[]): string {
+export function getCustomName(session: Session, splitDays: readonly SplitDay[]): string {
   return session.name === getDefaultSessionName(session, splitDays) ? '' : session.name;
 }
 
@@ -113,7 +113,7 @@ export function repeatSession(
 
 /** Returns the recent sessions, those of the draft's day and then its type first. */
 export function listRepeatableSessions(
-  { activityType, splitDayId }: SessionDraft,
+  { activityType, splitDayId }: Pick<SessionDraft, 'activityType' | 'splitDayId'>,
   { recentSessions }: SessionFormData,
 ): SessionWithSets[] {
   const sameType = recentSessions.filter((session) => session.activityType === activityType);

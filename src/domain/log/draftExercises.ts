@@ -23,13 +23,13 @@ function createEmptySet(exercise: Exercise): DraftSet {
   return { weight, exactWeightKg: null, reps: '', setCount: '1' };
 }
 
-/** Returns the position of `exercise` in the draft under any of its names, or −1. */
+/** Returns the position of `exercise` in `entries` under any of its names, or −1. */
 export function findExerciseIndex(
-  draft: SessionDraft,
+  entries: readonly DraftExercise[],
   exercise: Exercise,
   index: ExerciseIndex,
 ): number {
-  return draft.exercises.findIndex(({ name }) => index.findByName(name)?.id === exercise.id);
+  return entries.findIndex(({ name }) => index.findByName(name)?.id === exercise.id);
 }
 
 /** Appends `exercise` with `lastSets` or one empty set, and adds its muscles, pattern and equipment. */

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { upsertSessions } from '@/database/sessionRepository';
 import type { SessionInput } from '@/models/session';
@@ -15,6 +14,7 @@ import {
   flushEffects,
   pressControl,
   renderApp,
+  selectOption,
 } from '@dev/testing/renderApp';
 
 let context: NodeContext;
@@ -39,13 +39,6 @@ async function openHistory(): Promise<void> {
 
 function queryRow(name: string) {
   return screen.queryByRole('button', { name: new RegExp(`^${name},`) });
-}
-
-async function selectSplitDay(splitDayId: string): Promise<void> {
-  if (Platform.OS === 'ios') await pressControl(/^Split day/);
-  fireEvent(screen.getAllByLabelText('Split day').at(-1)!, 'valueChange', splitDayId);
-  if (Platform.OS === 'ios') await pressControl('Done');
-  await flushEffects();
 }
 
 test('deleting a PR session returns the PR to the earlier best set', async () => {
@@ -122,13 +115,53 @@ test('logging a session again repeats its sets without its notes', async () => {
   });
 });
 
+test('a session logged again under another split day takes that day’s name', async () => {
+  const [push, pull] = await loadSplit(context);
+  await saveNamedSession('Push', 3, { splitDayId: push!.id });
+  await openHistory();
+  await pressControl(/^Push,/);
+
+  await pressControl('Log again');
+  await selectOption('Split day', pull!.id);
+  await pressControl('Save session');
+
+  expect((await loadHistoryPage(context)).sessions[0]?.name).toBe('Pull');
+});
+
+describe('logging a session again while a draft exists', () => {
+  beforeEach(async () => {
+    await saveNamedSession('Garage', 3);
+    await openHistory();
+    await pressControl('Log');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Hotel');
+    await pressControl('Close');
+    await pressControl('Keep as draft');
+    await pressControl(/^Garage,/);
+    await pressControl('Log again');
+  });
+
+  test('names the draft in a question', () => {
+    expect(screen.getByText(/^“Hotel” is still a draft/)).toBeOnTheScreen();
+  });
+
+  test('keeps the draft when the user finishes it', async () => {
+    await pressControl('Finish draft');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hotel');
+  });
+
+  test('shows the chosen session when the user replaces the draft', async () => {
+    await pressControl('Replace draft');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Garage');
+  });
+});
+
 test('changing a session’s split day announces the next planned day', async () => {
   const [, pull] = await loadSplit(context);
   await saveNamedSession('Gym', 3);
   await openHistory();
   await pressControl(/^Gym,/);
 
-  await selectSplitDay(pull!.id);
+  await selectOption('Split day', pull!.id);
 
   expect(await screen.findByText('Next up: Legs')).toBeOnTheScreen();
 });
