@@ -1,4 +1,5 @@
 import { clickControl, openApp, test } from '../support/app';
+import { pickImportFile } from '../support/importFile';
 import { saveScreenshot } from '../support/screenshot';
 
 test('history, session detail and records', async ({ page }) => {
@@ -66,4 +67,58 @@ test('empty history', async ({ page }) => {
   await openApp(page, 'empty');
   await clickControl(page, 'History', 'tab');
   await saveScreenshot(page, 'history-empty');
+});
+
+test('a session without muscles, and a merged exercise', async ({ page }) => {
+  await openApp(page, 'empty');
+  await clickControl(page, 'History', 'tab');
+  await clickControl(page, /Bring your history/);
+  await pickImportFile(page, 'strong.csv', [
+    'Date,Workout Name,Duration,Exercise Name,Set Order,Weight (kg),Reps',
+    '2027-01-13 18:00:00,Evening workout,50m,Stone shouldering,1,60,5',
+  ]);
+  await clickControl(page, /^Import 1/);
+  await clickControl(page, 'See your history');
+  await saveScreenshot(page, 'history-add-muscles');
+  await clickControl(page, /^Evening workout/);
+  await saveScreenshot(page, 'session-detail-add-muscles');
+
+  for (const name of [/^Stone shouldering/, /^Yesterday/, 'Add muscles', 'Add exercise'])
+    await clickControl(page, name);
+  await clickControl(page, 'Edit Stone shouldering');
+  await clickControl(page, 'Merge into another exercise');
+  await page.getByLabel('Search exercises').last().fill('deadlift');
+  await clickControl(page, 'Deadlift');
+  await clickControl(page, 'Merge');
+  await page.getByRole('dialog', { name: 'Edit exercise' }).waitFor({ state: 'detached' });
+  await clickControl(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await clickControl(page, 'Close');
+  await clickControl(page, 'Back');
+  await saveScreenshot(page, 'exercise-detail-not-found');
+});
+
+test('a session deleted from a later screen', async ({ page }) => {
+  await openApp(page);
+  await clickControl(page, 'History', 'tab');
+  await clickControl(page, /^Legs, Mon,? 11/);
+  for (const name of [/^Back squat/, /^Mon,? 11 Jan/, 'Delete session', 'Delete'])
+    await clickControl(page, name);
+  await page.getByText('Session deleted').waitFor();
+  await clickControl(page, 'Back');
+  await saveScreenshot(page, 'session-detail-not-found');
+});
+
+test('a failed read', async ({ page }) => {
+  await openApp(page);
+  // The browser's SQLite runs in a worker, so this fails every later statement.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+  await clickControl(page, 'History', 'tab');
+  await saveScreenshot(page, 'history-error');
+  await clickControl(page, 'Log');
+  await saveScreenshot(page, 'log-load-error');
 });
