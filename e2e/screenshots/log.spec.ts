@@ -55,6 +55,8 @@ test('log: first use, errors and a custom exercise', async ({ page }) => {
   await saveScreenshot(page, 'log-muscles');
   await clickControl(page, 'Done');
   await clickControl(page, 'Add exercise');
+  // A click waits for the sheet to settle; focusing earlier scrolls its title away.
+  await page.getByLabel('Search exercises').click();
   await page.getByLabel('Search exercises').fill('Viking press with a very long handle');
   await saveScreenshot(page, 'log-picker-no-match');
   await clickControl(page, /^Create/);
