@@ -11,6 +11,12 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { SettingsSection } from './SettingsSection';
 import { useSettingsUpdate } from './useSettingsUpdate';
 
+const FOOTNOTES = {
+  withBiometrics: 'Both files include heart rate and energy. JSON adds HRV, sleep and readiness.',
+  withoutBiometrics:
+    'Both files leave out HRV, sleep, heart rate, energy and readiness. The CSV still has every session’s load.',
+};
+
 function useExport(createExport: typeof createCsvExport): LongAction {
   const context = useAppContext();
   return useLongAction(async (trackProgress) => {
@@ -31,7 +37,7 @@ export function ExportSection(): ReactElement {
     <>
       <SettingsSection
         title="Export"
-        footnote={`Exports ${includesBiometrics ? 'can include' : 'leave out'} HRV, sleep, heart rate, energy and readiness, and any load calculated from them.`}
+        footnote={includesBiometrics ? FOOTNOTES.withBiometrics : FOOTNOTES.withoutBiometrics}
       >
         <ListRow
           icon="table"

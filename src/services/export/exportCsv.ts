@@ -27,7 +27,7 @@ export async function createCsvExport(
     throw new UserError('There are no sessions to export yet. Log or import one first.');
 
   const columns = createCsvColumns(settings);
-  const rows = listExportedSessions(snapshot, settings.includeBiometricsInExport).map((session) =>
+  const rows = listExportedSessions(snapshot).map((session) =>
     Object.values(columns).map((getCell) => getCell(session)),
   );
   const csv = Papa.unparse([Object.keys(columns), ...rows], { escapeFormulae: FORMULA_PATTERN });

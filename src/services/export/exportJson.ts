@@ -67,7 +67,7 @@ export async function createJsonExport(
         .sort((left, right) => left.position - right.position)
         .map(({ name, muscles }) => ({ name, muscles })),
       customExercises: snapshot.customExercises,
-      sessions: listExportedSessions(snapshot, includesBiometrics).map((session) =>
+      sessions: listExportedSessions(snapshot).map((session) =>
         toSessionRecord(session, includesBiometrics),
       ),
       checkIns: snapshot.checkIns.map((checkIn) => toCheckInRecord(checkIn, includesBiometrics)),

@@ -1,30 +1,24 @@
-import type { Session, SessionWithSets } from '@/models/session';
+import type { SessionWithSets } from '@/models/session';
 import type { Snapshot } from '@/models/snapshot';
 import { compareText, groupByKey } from '@/utils/collections';
 
 export const SESSION_TABLE_KEYS = ['splitDays', 'sessions', 'topSets'] as const;
 
-export interface ExportedSession extends Omit<SessionWithSets, 'load'> {
-  load: number | null;
+export interface ExportedSession extends SessionWithSets {
   splitDayName: string | null;
 }
 
-/** These loads are a biometric multiplied by known factors, so they would disclose it. */
-function isBiometricLoad({ loadMethod }: Session): boolean {
-  return loadMethod === 'heartRate' || loadMethod === 'energy';
-}
-
 /** Joins each session with its sets and split day, by ascending start. */
-export function listExportedSessions(
-  { splitDays, sessions, topSets }: Snapshot<(typeof SESSION_TABLE_KEYS)[number]>,
-  includesBiometrics: boolean,
-): ExportedSession[] {
+export function listExportedSessions({
+  splitDays,
+  sessions,
+  topSets,
+}: Snapshot<(typeof SESSION_TABLE_KEYS)[number]>): ExportedSession[] {
   const dayNamesById = new Map<string | null, string>(splitDays.map((day) => [day.id, day.name]));
   const setsBySessionId = groupByKey(topSets, (topSet) => topSet.sessionId);
   return sessions
     .map((session) => ({
       ...session,
-      load: !includesBiometrics && isBiometricLoad(session) ? null : session.load,
       splitDayName: dayNamesById.get(session.splitDayId) ?? null,
       topSets: setsBySessionId.get(session.id) ?? [],
     }))

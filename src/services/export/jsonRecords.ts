@@ -10,6 +10,11 @@ export function toIsoTime(instant: number): string {
   return new Date(instant).toISOString();
 }
 
+/** These loads are a biometric multiplied by known factors, so they would disclose it. */
+function isBiometricLoad({ loadMethod }: ExportedSession): boolean {
+  return loadMethod === 'heartRate' || loadMethod === 'energy';
+}
+
 export function toSessionRecord(session: ExportedSession, includesBiometrics: boolean): object {
   return {
     id: session.id,
@@ -23,7 +28,7 @@ export function toSessionRecord(session: ExportedSession, includesBiometrics: bo
     durationMin: session.durationMin,
     rpe: session.rpe,
     feel: session.feel,
-    load: session.load,
+    load: !includesBiometrics && isBiometricLoad(session) ? null : session.load,
     loadMethod: session.loadMethod,
     ...(includesBiometrics && { avgHr: session.avgHr, energyKcal: session.energyKcal }),
     muscles: session.muscles,

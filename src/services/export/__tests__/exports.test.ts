@@ -82,10 +82,15 @@ describe('CSV', () => {
     expect((await createCsvExport(await createPopulatedContext())).text).toMatch(/^\uFEFFDate,/);
   });
 
-  test('without biometrics a run has no heart rate, energy or load derived from them', async () => {
+  test('without biometrics a run keeps the load from its heart rate', async () => {
     const [run] = await exportCsvRows(await createPopulatedContext());
 
-    expect(run).toMatchObject({ Sport: 'Running', Load: '', 'Load from': 'Heart rate' });
+    expect(run).toMatchObject({ Sport: 'Running', Load: '498', 'Load from': 'Heart rate' });
+  });
+
+  test('without biometrics a run has no heart rate or energy', async () => {
+    const [run] = await exportCsvRows(await createPopulatedContext());
+
     expect(JSON.stringify(run)).not.toMatch(/152|640/);
   });
 
