@@ -2,8 +2,10 @@ import type { WeightUnit } from '@/models/settings';
 
 const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[.,\s]\d{3})+$/;
-/** "1,035" is a plausible weight both as 1.035 and as 1035. */
-const AMBIGUOUS_WEIGHT = /^1,\d{3}$/;
+/** "1,035.5", "1.035,5", "1 035" or "1'035": the forms in which a separator is no decimal mark. */
+const GROUPED_NUMBER = /^([1-9]\d{0,2})(?:,(\d{3}\.\d+)|\.(\d{3},\d+)|[\s'’](\d{3}(?:[.,]\d+)?))$/;
+/** "1,035" and "1.035" are plausible weights both as a decimal and as a thousand. */
+const AMBIGUOUS_WEIGHT = /^1[.,]\d{3}$/;
 const CLOCK_DURATION = /^(?:(\d+):)?(\d+):(\d{2})$/;
 const UNIT_DURATION = /^(?:(\d+) ?h)? ?(?:(\d+) ?m(?:in)?)? ?(?:(\d+) ?s)?$/i;
 const NON_ASCII = /[^ -~]/;
@@ -24,18 +26,22 @@ export function foldKeyword(text: string): string {
   return decomposedText.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
-/** Accepts either decimal mark. Returns 0 for an empty cell and null for anything else. */
+/** Accepts either decimal mark. Returns 0 for an empty cell and null for one that is no number. */
 export function parseNumber(text: string): number | null {
   if (text === '') return 0;
   if (!DECIMAL_NUMBER.test(text)) {
-    return FULL_WIDTH_DIGIT.test(text) ? parseNumber(text.normalize('NFKC')) : null;
+    if (FULL_WIDTH_DIGIT.test(text)) return parseNumber(text.normalize('NFKC'));
+    const digitGroups = GROUPED_NUMBER.exec(text)?.slice(1);
+    return digitGroups ? parseNumber(digitGroups.join('')) : null;
   }
   const value = Number(text.replace(',', '.'));
   return Number.isFinite(value) ? value : null;
 }
 
-export function parseWeight(text: string): number | null {
-  return AMBIGUOUS_WEIGHT.test(text) ? null : parseNumber(text);
+/** Returns null for an ambiguous weight. Locales that group by points never delimit by commas. */
+export function parseWeight(text: string, delimiter: string): number | null {
+  const isAmbiguous = AMBIGUOUS_WEIGHT.test(text) && (text.includes(',') || delimiter !== ',');
+  return isAmbiguous ? null : parseNumber(text);
 }
 
 export function parseWeightUnit(text: string): WeightUnit | undefined {

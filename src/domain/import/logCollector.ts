@@ -67,7 +67,7 @@ export class LogCollector {
     }
 
     if (exercise === '') return this.rejectCell('exercise');
-    const values = parseSetValues(this.getCell);
+    const values = parseSetValues(this.getCell, header.delimiter);
     if ('invalidField' in values) return this.rejectCell(values.invalidField);
     const session = this.getSession(start);
     this.addNotes(session, exercise);

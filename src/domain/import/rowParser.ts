@@ -25,13 +25,16 @@ const UNIT_COLUMNS = [
 ] as const;
 
 /** A file with a column for each unit fills one or both. */
-function parseWeightCells(getCell: CellReader): Pick<SetValues, 'weight' | 'unit'> | InvalidCell {
+function parseWeightCells(
+  getCell: CellReader,
+  delimiter: string,
+): Pick<SetValues, 'weight' | 'unit'> | InvalidCell {
   for (const [field, unit] of UNIT_COLUMNS) {
-    const weight = parseWeight(getCell(field));
+    const weight = parseWeight(getCell(field), delimiter);
     if (weight === null) return { invalidField: field };
     if (weight !== 0) return { weight, unit };
   }
-  const weight = parseWeight(getCell('weight'));
+  const weight = parseWeight(getCell('weight'), delimiter);
   if (weight === null) return { invalidField: 'weight' };
   const unitText = getCell('weightUnit');
   const unit = parseWeightUnit(unitText);
@@ -40,8 +43,8 @@ function parseWeightCells(getCell: CellReader): Pick<SetValues, 'weight' | 'unit
 }
 
 /** Parses the numbers of one set. Strong writes 0 for a missing value, so the two are equal. */
-export function parseSetValues(getCell: CellReader): SetValues | InvalidCell {
-  const load = parseWeightCells(getCell);
+export function parseSetValues(getCell: CellReader, delimiter: string): SetValues | InvalidCell {
+  const load = parseWeightCells(getCell, delimiter);
   if ('invalidField' in load) return load;
   const reps = parseNumber(getCell('reps'));
   if (reps === null || reps < 0) return { invalidField: 'reps' };
