@@ -1,27 +1,24 @@
-import { existsSync, statSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { writeFile } from 'node:fs/promises';
 
 import { UserError } from '@/models/userError';
+import type { PickedFile } from '@/platform/fileAccess';
 import { createBackup } from '@/services/backup/createBackup';
 import { inspectBackup, restoreBackup } from '@/services/backup/restoreBackup';
 import type { ServiceContext } from '@/services/context';
+import { describeError } from '@/utils/errors';
 
 export async function writeBackupFile(context: ServiceContext, filePath: string): Promise<void> {
-  await writeFile(filePath, (await createBackup(context)).text);
+  const { text } = await createBackup(context);
+  await writeFile(filePath, text).catch((error: unknown) => {
+    throw new UserError(describeError(error, `Cannot write ${filePath}`), { cause: error });
+  });
 }
 
 /** Returns the user's message if the file is refused, otherwise null. */
 export async function restoreBackupFile(
   context: ServiceContext,
-  filePath: string,
+  file: PickedFile,
 ): Promise<string | null> {
-  if (!existsSync(filePath)) throw new UserError(`No such file: ${filePath}`);
-  const file = {
-    name: path.basename(filePath),
-    sizeBytes: statSync(filePath).size,
-    readText: () => readFile(filePath, 'utf8'),
-  };
   try {
     await restoreBackup(context, await inspectBackup(context, file));
     return null;

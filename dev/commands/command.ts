@@ -1,13 +1,28 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { UserError } from '@/models/userError';
+import type { PickedFile } from '@/platform/fileAccess';
 import { createNodeContext, type NodeContext } from '@dev/node/nodeContext';
 
 /** Resolves a path argument against the directory in which `npm run` was called. */
 export function resolveArgumentPath(argument: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', argument);
+}
+
+/** Returns the file that a path argument names, as the document picker would. */
+export function openFileArgument(argument: string): PickedFile {
+  const filePath = resolveArgumentPath(argument);
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats) throw new UserError(`No such file: ${filePath}`);
+  if (stats.isDirectory()) throw new UserError(`Expected a file, not a directory: ${filePath}`);
+  return {
+    name: filePath,
+    sizeBytes: stats.size,
+    readText: async () => new TextDecoder().decode(await readFile(filePath)),
+  };
 }
 
 /** Runs `task` on a temporary file-backed database and deletes it afterwards. */

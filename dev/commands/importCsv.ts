@@ -1,16 +1,15 @@
-import { existsSync, statSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
 import { DATE_ORDERS, type ImportAnswers } from '@/models/import';
 import { UserError } from '@/models/userError';
+import type { PickedFile } from '@/platform/fileAccess';
 import { findMissingAnswer, saveImport } from '@/services/import/importCsv';
 import { readWorkoutLog } from '@/services/import/readWorkoutLog';
 import { sumValues } from '@/utils/math';
 
-import { resolveArgumentPath, runJsonCommand, withTemporaryContext } from './command';
+import { openFileArgument, runJsonCommand, withTemporaryContext } from './command';
 import { reportSessions } from './sessionReport';
 
 const ANSWER_OPTIONS = { unit: '--unit kg|lb', dateOrder: '--date-order day-first|month-first' };
@@ -24,23 +23,20 @@ const argumentsSchema = z.object({
   }),
 });
 
-function parseArguments(): { filePath: string; answers: ImportAnswers } {
+function parseArguments(): { file: PickedFile; answers: ImportAnswers } {
   const options = { unit: { type: 'string' }, 'date-order': { type: 'string' } } as const;
   const { data } = argumentsSchema.safeParse(parseArgs({ options, strict: false }));
   if (!data) throw new UserError(USAGE);
-  const filePath = resolveArgumentPath(data.positionals[0]);
-  if (!existsSync(filePath)) throw new UserError(`No such file: ${filePath}`);
-  return { filePath, answers: { unit: data.values.unit, dateOrder: data.values['date-order'] } };
+  return {
+    file: openFileArgument(data.positionals[0]),
+    answers: { unit: data.values.unit, dateOrder: data.values['date-order'] },
+  };
 }
 
 runJsonCommand(async () => {
-  const { filePath, answers } = parseArguments();
+  const { file, answers } = parseArguments();
   return withTemporaryContext(Date.now(), async (context) => {
-    const log = await readWorkoutLog(context, {
-      name: filePath,
-      sizeBytes: statSync(filePath).size,
-      readText: () => readFile(filePath, 'utf8'),
-    });
+    const log = await readWorkoutLog(context, file);
     const missingAnswer = findMissingAnswer(log, answers);
     if (missingAnswer) {
       throw new UserError(

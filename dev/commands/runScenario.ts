@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
@@ -13,23 +12,24 @@ import { seedOnboarding } from '@dev/sampleData/seed';
 
 import { restoreBackupFile, writeBackupFile } from './backupFiles';
 import { reportCoaching } from './coachingReport';
-import { resolveArgumentPath, runJsonCommand, withTemporaryContext } from './command';
+import {
+  openFileArgument,
+  resolveArgumentPath,
+  runJsonCommand,
+  withTemporaryContext,
+} from './command';
 import { reportDays } from './dayReport';
 import { reportMuscles } from './muscleReport';
-import { scenarioSchema, type Scenario } from './scenarioSchema';
+import { readScenario, type Scenario } from './scenarioSchema';
 import { reportSessions } from './sessionReport';
 
 const USAGE = 'Usage: npm run run-scenario -- FILE [--write-backup FILE] [--restore FILE]';
 const OPTIONS = { 'write-backup': { type: 'string' }, restore: { type: 'string' } } as const;
 
-function readScenario(filePath: string): Scenario {
-  const result = scenarioSchema.safeParse(
-    JSON.parse(new TextDecoder().decode(readFileSync(filePath))),
-  );
-  if (!result.success)
-    throw new UserError(`Invalid scenario ${filePath}:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
+const argumentsSchema = z.object({
+  positionals: z.tuple([z.string()]),
+  values: z.strictObject({ 'write-backup': z.string().optional(), restore: z.string().optional() }),
+});
 
 async function applyScenario(context: NodeContext, scenario: Scenario): Promise<void> {
   await seedOnboarding(context);
@@ -42,9 +42,10 @@ async function applyScenario(context: NodeContext, scenario: Scenario): Promise<
 }
 
 runJsonCommand(async () => {
-  const { positionals, values } = parseArgs({ allowPositionals: true, options: OPTIONS });
-  if (positionals[0] === undefined) throw new UserError(USAGE);
-  const scenario = readScenario(resolveArgumentPath(positionals[0]));
+  const { data } = argumentsSchema.safeParse(parseArgs({ options: OPTIONS, strict: false }));
+  if (!data) throw new UserError(USAGE);
+  const { positionals, values } = data;
+  const scenario = await readScenario(openFileArgument(positionals[0]));
   if (scenario.timeZone) process.env.TZ = scenario.timeZone;
 
   return withTemporaryContext(scenario.now, async (context) => {
@@ -54,7 +55,7 @@ runJsonCommand(async () => {
     const restoreError =
       values.restore === undefined
         ? null
-        : await restoreBackupFile(context, resolveArgumentPath(values.restore));
+        : await restoreBackupFile(context, openFileArgument(values.restore));
     return {
       days: await reportDays(context),
       muscles: await reportMuscles(context),

@@ -12,6 +12,9 @@ import { muscleRolesSchema, muscleSchema } from '@/models/muscle';
 import { createSessionInput } from '@/models/session';
 import { sportSchema } from '@/models/sport';
 import { localDateSchema } from '@/models/time';
+import { UserError } from '@/models/userError';
+import type { PickedFile } from '@/platform/fileAccess';
+import { describeError } from '@/utils/errors';
 import { MINUTE_MS, parseTimeOfDay } from '@/utils/time';
 
 /** An ISO date-time whose offset is the record's own. */
@@ -125,9 +128,18 @@ const checkInSchema = z.object({
   flaggedMuscles: z.array(muscleSchema).default([]),
 });
 
-export const scenarioSchema = z.object({
+/** Node reads an unknown `TZ` as UTC without an error, but `Intl` rejects it. */
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const scenarioSchema = z.object({
   now: timestampSchema.transform(({ instant }) => instant),
-  timeZone: z.string().optional(),
+  timeZone: z.string().refine(isKnownTimeZone, 'Expected an IANA time zone').optional(),
   samples: samplesSchema.default([]),
   workouts: z.array(workoutSchema).default([]),
   sessions: z.array(sessionSchema).default([]),
@@ -142,3 +154,18 @@ export const scenarioSchema = z.object({
     .optional(),
 });
 export type Scenario = z.infer<typeof scenarioSchema>;
+
+/** Throws a `UserError` that names the JSON syntax error or each invalid field. */
+export async function readScenario(file: PickedFile): Promise<Scenario> {
+  const document = await file
+    .readText()
+    .then((text): unknown => JSON.parse(text))
+    .catch((error: unknown) => {
+      const summary = `Cannot read ${file.name} as UTF-8 JSON`;
+      throw new UserError(describeError(error, summary), { cause: error });
+    });
+  const result = scenarioSchema.safeParse(document);
+  if (!result.success)
+    throw new UserError(`Invalid scenario ${file.name}:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
