@@ -11,7 +11,10 @@ export interface Database {
 /** Configures and migrates `connection`. On failure it closes it and leaves the file unchanged. */
 export async function initializeDatabase(connection: SqlConnection): Promise<Database> {
   try {
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+    // A 16 MB page cache: with the default 2 MB, an import or restore spills pages to disk mid-way.
+    await connection.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;',
+    );
     await applyMigrations(connection);
   } catch (error) {
     await connection.closeAsync();

@@ -33,13 +33,15 @@ async function writeRows<Model>(
   conflictClause: string,
 ): Promise<void> {
   const columns = listColumns(table);
+  const encodedColumns = columns.map((name) => ({ name, encoding: table.columns[name] }));
   const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   for (let offset = 0; offset < rows.length; offset += batchSize) {
     const batch = rows.slice(offset, offset + batchSize);
     const params: SqlValue[] = [];
     for (const row of batch) {
-      for (const column of columns) params.push(encodeValue(row[column], table.columns[column]));
+      for (const { name, encoding } of encodedColumns)
+        params.push(encodeValue(row[name], encoding));
     }
     const placeholders = batch.map(() => rowPlaceholders).join(',');
     await sql.runAsync(

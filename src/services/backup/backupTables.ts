@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import { TABLES } from '@/database/snapshotRepository';
 import type { BackupPayload, EncodedTable } from '@/models/backup';
 import { ROW_SCHEMAS, TABLE_KEYS, type Snapshot, type TableKey } from '@/models/snapshot';
+import { groupByKey } from '@/utils/collections';
 import { sumValues } from '@/utils/math';
 import { createProgressCounter, type ProgressListener } from '@/utils/progress';
 
@@ -18,10 +21,16 @@ function decodeRow(key: TableKey, columns: readonly string[], values: unknown): 
   columns.forEach((column, index) => {
     row[column] = values[index];
   });
-  const { error } = ROW_SCHEMAS[key].safeParse(row);
-  if (error) throw createTableRefusal(key, 'row', { cause: error });
-  // Not the schema's output, which trims text: a restore reproduces the stored values.
   return row;
+}
+
+/** Groups by each key column in turn, which is faster than joining a string for every row. */
+function hasDuplicateKey(rows: readonly Row[], keyColumns: readonly string[]): boolean {
+  const [column, ...remainingColumns] = keyColumns;
+  if (column === undefined) return rows.length > 1;
+  return [...groupByKey(rows, (row) => row[column]).values()].some(
+    (group) => group.length > 1 && hasDuplicateKey(group, remainingColumns),
+  );
 }
 
 async function decodeTable(
@@ -32,18 +41,21 @@ async function decodeTable(
   if ([...columns].sort().join() !== Object.keys(TABLES[key].columns).sort().join())
     throw createTableRefusal(key, 'columns');
 
+  const schema = z.compile<z.ZodType>(ROW_SCHEMAS[key]);
   const decodedRows: Row[] = [];
-  const primaryKeys = new Set<string>();
   for (let offset = 0; offset < rows.length; offset += CHUNK_SIZE) {
     const chunk = rows.slice(offset, offset + CHUNK_SIZE);
     for (const values of chunk) {
       const row = decodeRow(key, columns, values);
+      const { error } = schema.safeParse(row);
+      if (error) throw createTableRefusal(key, 'row', { cause: error });
+      // Not the schema's output, which trims text: a restore reproduces the stored values.
       decodedRows.push(row);
-      primaryKeys.add(TABLES[key].primaryKey.map((column) => row[column]).join('\n'));
     }
     await addProgress(chunk.length);
   }
-  if (primaryKeys.size !== rows.length) throw createTableRefusal(key, 'duplicate');
+  if (hasDuplicateKey(decodedRows, TABLES[key].primaryKey))
+    throw createTableRefusal(key, 'duplicate');
   return decodedRows;
 }
 

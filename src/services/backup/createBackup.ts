@@ -46,7 +46,7 @@ async function loadPayload(
   };
 }
 
-/** Returns the backup file. Refuses to create one that a restore would refuse. */
+/** Returns the backup file. Refuses an empty or oversized one, as a restore does. */
 export async function createBackup(
   context: ServiceContext,
   onProgress?: ProgressListener,

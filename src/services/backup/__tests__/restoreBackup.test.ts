@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { ACTIVITY_TYPES } from '@/models/activity';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { createBackup } from '@/services/backup/createBackup';
+import { importCsv } from '@/services/import/importCsv';
 import { storedSettings } from '@/services/storedValues';
 import { DAY_MS } from '@/utils/time';
 import { seedDailySessions, seedOnboarding } from '@dev/sampleData/seed';
@@ -14,6 +15,7 @@ import {
   recordStatements,
   restoreText,
 } from '@dev/testing/dataBuilders';
+import { buildStrongCsv } from '@dev/testing/importFiles';
 
 async function createBackupText(): Promise<string> {
   return (await createBackup(await createPopulatedContext())).text;
@@ -45,6 +47,36 @@ test('backup then restore is the identity', async () => {
     fc.asyncProperty(fc.array(sessionArbitrary, { maxLength: 5 }), async (sessions) => {
       const source = await createPopulatedContext();
       for (const session of sessions) await saveTestSession(source, session);
+
+      await restoreText(target, (await createBackup(source)).text);
+
+      expect(await dumpDatabase(target)).toEqual(await dumpDatabase(source));
+    }),
+    { numRuns: 30 },
+  );
+});
+
+const quotedTextArbitrary = fc
+  .string({ unit: 'binary', maxLength: 260, size: 'max' })
+  .map((text) => `"x${text.replaceAll('\ufffd', '').replaceAll('"', '""')}"`);
+
+const strongRowArbitrary = fc.record({
+  Date: fc.constantFrom('1970-01-02', '2026-03-29 02:30:00', '2026-08-26T18:00:00+05:45'),
+  'Workout Name': quotedTextArbitrary,
+  Duration: fc.constantFrom('', '55s', '1h 2m', '234h 29m'),
+  'Exercise Name': quotedTextArbitrary,
+  Weight: fc.double({ min: -50, max: 2500, noNaN: true }).map((weight) => weight.toFixed(5)),
+  Reps: fc.constantFrom(0, 0.5, 1, 7.5, 100, 101),
+  Notes: quotedTextArbitrary,
+  RPE: fc.constantFrom('', 0, 1, 9.5, 11),
+});
+
+test('whatever an import stores is restored from a backup', async () => {
+  const target = await createTestContext();
+  await fc.assert(
+    fc.asyncProperty(fc.array(strongRowArbitrary, { maxLength: 8 }), async (rows) => {
+      const source = await createTestContext();
+      await importCsv(source, buildStrongCsv({}, ...rows), { unit: 'lb' });
 
       await restoreText(target, (await createBackup(source)).text);
 
