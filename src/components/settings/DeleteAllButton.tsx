@@ -11,6 +11,12 @@ import { replaceAllData } from '@/stores/replaceAllData';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { formatCount } from '@/utils/format';
 
+const BACKUP_WARNINGS = {
+  withoutBackup: 'Only a backup file can bring your data back.',
+  // A backup counts as created even if its share sheet was cancelled.
+  withBackup: 'Check that you saved that file. Nothing else can bring your data back.',
+};
+
 function describeDeletion({ rowCounts }: DataSummary): string {
   const history = `${formatCount(rowCounts.sessions, 'session')}, ${formatCount(rowCounts.checkIns, 'check-in')}`;
   return `This removes ${history}, your split, settings and saved health readings from Tonus. Your phone’s health app isn’t changed.`;
@@ -56,7 +62,9 @@ export function DeleteAllButton(): ReactElement {
           <Banner
             icon="alert-outline"
             title={describeLastBackup(lastBackupAt, context.getNow())}
-            message="Only a backup file can bring your data back."
+            message={
+              lastBackupAt === null ? BACKUP_WARNINGS.withoutBackup : BACKUP_WARNINGS.withBackup
+            }
           />
         </ConfirmDialog>
       )}
