@@ -106,5 +106,14 @@ export const textVariants = {
 } as const;
 export type TextVariant = keyof typeof textVariants;
 
+/** Large text grows less than body text, as the platforms' own titles do, so its words stay whole. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  screenTitle: 1.3,
+  figure: 1.4,
+  cardTitle: 1.6,
+  button: 1.5,
+};
+
 /** Caps the font scale of text inside fixed-size shapes, such as rings and the tab bar. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, textVariants, type ColorName, type TextVariant } from '@/theme/tokens';
+import {
+  colors,
+  maxFontScales,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from '@/theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,6 +34,7 @@ export function Text({
   const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text');
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         variantStyles[variant],
         { color: colors[colorName], textAlign: align },
