@@ -59,6 +59,8 @@ export const sizes = {
   maxContentWidth: 560,
   /** Below this width, side-by-side layouts stack. */
   compactWidth: 360,
+  /** Below this width, which only a large font scale reaches, rows drop their decoration. */
+  extraCompactWidth: 240,
 } as const;
 
 export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 32, hero: 48 } as const;
@@ -117,3 +119,6 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
 
 /** Caps the font scale of text inside fixed-size shapes, such as rings and the tab bar. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;
+
+/** Caps the font scale of text in columns that cannot stack, such as segments and headers. */
+export const COLUMN_FONT_SCALE = 1.4;

@@ -58,7 +58,8 @@ export function ChartAxes({ xLabels, yLabels, plotWidth }: ChartAxesProps): Reac
       ))}
       {xLabels.map(({ text, offset }, index) => {
         if (isCrowdedEndLabel(xLabels, index)) return null;
-        const width = text.length * CHARACTER_WIDTH;
+        // The margin holds a label of wide digits, such as "100", at the largest font scale.
+        const width = text.length * CHARACTER_WIDTH + spacing.sm;
         let style: TextStyle = { left: offset - width / 2, textAlign: 'center' };
         if (offset < width / 2) style = { left: 0, textAlign: 'left' };
         if (offset > plotWidth - width / 2) style = { left: plotWidth - width, textAlign: 'right' };

@@ -9,9 +9,12 @@ import {
   Text,
   Touchable,
   useIsCompact,
+  useIsExtraCompact,
   type IconName,
 } from '@/components/ui';
 import { spacing, type Tone } from '@/theme/tokens';
+
+import { joinFacts } from './joinFacts';
 
 interface FigureRowProps {
   icon?: IconName;
@@ -27,8 +30,6 @@ interface FigureRowProps {
   children?: ReactNode;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** A pressable list row with badges and a trailing number. */
 export function FigureRow({
   icon,
@@ -42,6 +43,16 @@ export function FigureRow({
   children,
 }: FigureRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const isFigureBelow = useIsExtraCompact();
+  const figure =
+    isCompact && !isFigureBelow ? (
+      <Stack align="flex-end">
+        <Text variant="rowTitle">{value}</Text>
+        <Text variant="detail">{unit}</Text>
+      </Stack>
+    ) : (
+      <Figure variant="rowTitle" value={value} unit={unit} />
+    );
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={listRowStyles.row}>
       {icon && <IconTile name={icon} tone={tone} />}
@@ -52,18 +63,10 @@ export function FigureRow({
           </Text>
           {children}
         </View>
-        <Text variant="detail">
-          {facts.map((fact) => fact.replace(/ /g, NO_BREAK_SPACE)).join(' · ')}
-        </Text>
+        <Text variant="detail">{joinFacts(facts)}</Text>
+        {isFigureBelow && figure}
       </Stack>
-      {isCompact ? (
-        <Stack align="flex-end">
-          <Text variant="rowTitle">{value}</Text>
-          <Text variant="detail">{unit}</Text>
-        </Stack>
-      ) : (
-        <Figure variant="rowTitle" value={value} unit={unit} />
-      )}
+      {!isFigureBelow && figure}
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
-import { spacing } from '@/theme/tokens';
+import { COLUMN_FONT_SCALE, spacing } from '@/theme/tokens';
 
 interface StackHeaderProps {
   title: string;
@@ -29,7 +29,7 @@ export function StackHeader({
         accessibilityLabel={isModal ? 'Close' : 'Back'}
         onPress={onBack ?? navigation.goBack}
       />
-      <Text variant="cardTitle" role="heading" numberOfLines={1} isFlexible>
+      <Text variant="cardTitle" role="heading" maxFontSizeMultiplier={COLUMN_FONT_SCALE} isFlexible>
         {title}
       </Text>
       {children}

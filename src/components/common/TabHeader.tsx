@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Stack, Text } from '@/components/ui';
-import { sizes, spacing } from '@/theme/tokens';
+import { COLUMN_FONT_SCALE, sizes, spacing } from '@/theme/tokens';
 
 /** The title of a tab. It is the first child of the scrolling content. */
 export function TabHeader({ title, caption }: { title: string; caption?: string }): ReactElement {
@@ -11,7 +11,11 @@ export function TabHeader({ title, caption }: { title: string; caption?: string 
   return (
     <Row style={styles.header}>
       <Stack isFlexible>
-        {caption && <Text variant="caption">{caption}</Text>}
+        {caption && (
+          <Text variant="caption" maxFontSizeMultiplier={COLUMN_FONT_SCALE}>
+            {caption}
+          </Text>
+        )}
         <Text variant="screenTitle" role="heading">
           {title}
         </Text>

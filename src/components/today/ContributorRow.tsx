@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
-import { Icon, Stack, Text, Touchable, useAnimatedNumber, useIsCompact } from '@/components/ui';
+import {
+  Icon,
+  Stack,
+  Text,
+  Touchable,
+  useAnimatedNumber,
+  useIsCompact,
+  useIsExtraCompact,
+} from '@/components/ui';
 import type { ComponentKey } from '@/models/readiness';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { formatSigned } from '@/utils/format';
@@ -60,18 +68,19 @@ export function ContributorRow({
 }: ContributorRowProps): ReactElement {
   const { label, icon } = CONTRIBUTORS[componentKey];
   const color = getPointsColor(points);
+  const isExtraCompact = useIsExtraCompact();
   return (
     <Touchable
       aria-label={`${label}, ${formatSigned(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}, ${summary}`}
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={icon} />
+      {!isExtraCompact && <Icon name={icon} />}
       <Stack isFlexible>
         <Text variant="label">{label}</Text>
         <Text variant="detail">{summary}</Text>
       </Stack>
-      <ContributorBar share={points / scalePoints} color={colors[color]} />
+      {!isExtraCompact && <ContributorBar share={points / scalePoints} color={colors[color]} />}
       <Text variant="label" color={color} align="right" style={styles.points}>
         {formatSigned(points)}
       </Text>

@@ -11,6 +11,7 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { playSelectionHaptic } from './haptics';
+import { useIsCompact } from './useIsCompact';
 
 interface EffortScaleProps {
   value: number | null;
@@ -38,6 +39,7 @@ const { min: MIN_RPE, max: MAX_RPE } = SESSION_LIMITS.rpe;
 
 /** The RPE row with its heading. Screen readers get one adjustable control, not ten buttons. */
 export function EffortScale({ value, onChange, onClear }: EffortScaleProps): ReactElement {
+  const isCompact = useIsCompact();
   const valueText = value === null ? 'Not rated' : `RPE ${value} · ${DESCRIPTIONS[value - 1]}`;
 
   function selectRpe(rpe: number): void {
@@ -80,6 +82,7 @@ export function EffortScale({ value, onChange, onClear }: EffortScaleProps): Rea
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={handleAdjust}
         gap="xs"
+        isWrapping={isCompact}
       >
         {DESCRIPTIONS.map((description, index) => {
           const rpe = index + 1;
@@ -92,6 +95,7 @@ export function EffortScale({ value, onChange, onClear }: EffortScaleProps): Rea
               onPress={() => selectRpe(rpe)}
               style={[
                 styles.step,
+                isCompact && styles.wrappedStep,
                 rpe < (value ?? 0) && styles.filled,
                 rpe === value && styles.selected,
               ]}
@@ -115,13 +119,16 @@ const styles = StyleSheet.create({
   // The touch target extends into the card's padding, so the heading keeps its height.
   clearButton: { marginVertical: -spacing.lg, marginRight: -spacing.md },
   step: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.bar,
     backgroundColor: colors.raised,
   },
+  // Five steps fit on a line, because ten would be narrower than a thumb.
+  wrappedStep: { flexBasis: '17%' },
   filled: { backgroundColor: addAlpha(colors.accent, 0.22) },
   selected: { backgroundColor: colors.accent },
 });

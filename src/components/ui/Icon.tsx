@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, type ColorName, type Tone } from '@/theme/tokens';
 
+import { useIsExtraCompact } from './useIsCompact';
+
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 interface IconProps {
@@ -21,7 +23,14 @@ export function Icon({ name, size = 'md', color = 'textSecondary' }: IconProps):
   );
 }
 
-export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactElement {
+interface IconTileProps {
+  name: IconName;
+  tone?: Tone;
+}
+
+/** Decorates the start of a row, and yields its width to the text at a large font scale. */
+export function IconTile({ name, tone = 'accent' }: IconTileProps): ReactElement | null {
+  if (useIsExtraCompact()) return null;
   return (
     <Box style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={name} color={tone} />

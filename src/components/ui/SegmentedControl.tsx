@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, COLUMN_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
 
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -47,7 +47,12 @@ export function SegmentedControl<Value extends string | number>({
               onChange(option.value);
             }}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={COLUMN_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -31,4 +31,4 @@ export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { useAnimatedNumber } from './useAnimatedNumber';
 export { useBackHandler } from './useBackHandler';
-export { useIsCompact } from './useIsCompact';
+export { useIsCompact, useIsExtraCompact } from './useIsCompact';

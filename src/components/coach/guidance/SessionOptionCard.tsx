@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { joinFacts } from '@/components/common/joinFacts';
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { Badge, Button, Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
 import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
@@ -45,6 +46,11 @@ export function SessionOptionCard({
   const navigation = useNavigation();
   const { title, reason, activityType, muscles, durationMin, maxRpe } = option;
   const typeLabel = ACTIVITY_LABELS[activityType];
+  const facts = [
+    ...(typeLabel === title ? [] : [typeLabel]),
+    formatDuration(durationMin),
+    `up to RPE ${maxRpe}`,
+  ];
   return (
     <Card>
       <Row gap="md">
@@ -56,10 +62,7 @@ export function SessionOptionCard({
             </Text>
             {isRecommended && <Badge label="Best fit" tone="green" />}
           </Row>
-          <Text variant="detail">
-            {typeLabel !== title && `${typeLabel} · `}
-            {formatDuration(durationMin)} · up to RPE {maxRpe}
-          </Text>
+          <Text variant="detail">{joinFacts(facts)}</Text>
         </Stack>
       </Row>
       <Text>{reason}</Text>
@@ -68,8 +71,10 @@ export function SessionOptionCard({
         <>
           <Divider />
           <Stack gap="xs">
-            <Row justify="space-between" isWrapping>
-              <Text variant="caption">Your usual exercises</Text>
+            <Row align="flex-end">
+              <Text variant="caption" isFlexible>
+                Usual exercises
+              </Text>
               <Text variant="caption">Last time</Text>
             </Row>
             {exercises.map((usual) => (
