@@ -20,8 +20,8 @@ interface InvalidCell {
 }
 
 const UNIT_COLUMNS = [
-  ['weightKg', 'kg'],
-  ['weightLb', 'lb'],
+  { field: 'weightKg', unit: 'kg' },
+  { field: 'weightLb', unit: 'lb' },
 ] as const;
 
 /** A file with a column for each unit fills one or both. */
@@ -29,16 +29,19 @@ function parseWeightCells(
   getCell: CellReader,
   delimiter: string,
 ): Pick<SetValues, 'weight' | 'unit'> | InvalidCell {
-  for (const [field, unit] of UNIT_COLUMNS) {
-    const weight = parseWeight(getCell(field), delimiter);
+  for (const { field, unit } of UNIT_COLUMNS) {
+    const text = getCell(field);
+    if (text === '') continue;
+    const weight = parseWeight(text, delimiter);
     if (weight === null) return { invalidField: field };
     if (weight !== 0) return { weight, unit };
   }
   const weight = parseWeight(getCell('weight'), delimiter);
   if (weight === null) return { invalidField: 'weight' };
   const unitText = getCell('weightUnit');
+  if (unitText === '') return { weight, unit: undefined };
   const unit = parseWeightUnit(unitText);
-  if (weight !== 0 && unitText !== '' && !unit) return { invalidField: 'weightUnit' };
+  if (weight !== 0 && !unit) return { invalidField: 'weightUnit' };
   return { weight, unit };
 }
 

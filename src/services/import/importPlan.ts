@@ -19,7 +19,7 @@ import { DAY_MS } from '@/utils/time';
 
 import { createExerciseLookup } from './importedExercises';
 
-/** The sessions handled between two turns of the UI. Each batch costs about 12 SQL calls. */
+/** The sessions handled between two yields to the event loop. A batch costs about 9 SQL calls. */
 export const SESSION_BATCH_SIZE = 400;
 
 interface ImportPlan {
@@ -70,8 +70,8 @@ export async function readImportPlan(
   const importedSessions: ImportedSession[] = [];
   // Sets are clustered by session id, so ascending ids append to the table instead of splitting pages.
   const ids = newSessions.map(() => createId()).sort();
-  for (const [position, dated] of newSessions.entries()) {
-    importedSessions.push(normalizeSession(dated, ids[position] ?? createId(), options));
+  for (const [sessionIndex, dated] of newSessions.entries()) {
+    importedSessions.push(normalizeSession(dated, ids[sessionIndex] ?? createId(), options));
     if (importedSessions.length % SESSION_BATCH_SIZE === 0) await yieldToEventLoop();
   }
 

@@ -12,7 +12,7 @@ import type { ProgressListener } from '@/utils/progress';
 
 const MAX_FILE_MB = 50;
 const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
-/** About 2,000 rows, after which the UI gets a turn. */
+/** About 2,000 rows. The parser yields to the event loop after each chunk. */
 const CHUNK_LENGTH = 200_000;
 
 /**
