@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'timings', testDir: 'e2e/timings', timeout: 300_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
