@@ -22,12 +22,19 @@ function measureClickMs(control: Locator): Promise<number> {
   });
 }
 
+/** Starts when the bundle has arrived, because a phone does not wait for Metro. */
 async function measureLaunchMs(page: Page): Promise<number> {
   await page.reload({ waitUntil: 'commit' });
   const handle = await page.waitForFunction(
     () => document.querySelector('[aria-label^="Readiness "]') && performance.now(),
   );
-  return Number(await handle.jsonValue());
+  const bundleLoadedMs = await page.evaluate(() => {
+    const bundle = performance
+      .getEntriesByType('resource')
+      .find(({ name }) => name.includes('index.ts.bundle'))!;
+    return bundle.startTime + bundle.duration;
+  });
+  return Number(await handle.jsonValue()) - bundleLoadedMs;
 }
 
 /** Returns the mean frame time while the list scrolls 40 pt per frame for 120 frames. */
