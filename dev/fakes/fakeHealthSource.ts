@@ -2,17 +2,15 @@ import {
   HEALTH_KINDS,
   type HealthAccess,
   type HealthKind,
-  type SignalKind,
   type SourceSample,
   type SourceWorkout,
 } from '@/models/health';
+import type { SyncKind } from '@/models/healthSync';
 import {
   HealthReadError,
   type HealthReadFailure,
   type HealthSource,
 } from '@/platform/health/healthSource';
-
-type ReadableKind = SignalKind | 'workout';
 
 interface FakeHealthOptions {
   samples: SourceSample[];
@@ -20,7 +18,7 @@ interface FakeHealthOptions {
   access: HealthAccess;
   /** The latency of each read. */
   delayMs: number;
-  failures: Partial<Record<ReadableKind, HealthReadFailure>>;
+  failures: Partial<Record<SyncKind, HealthReadFailure>>;
 }
 
 export interface FakeHealthSource extends HealthSource {
@@ -45,7 +43,7 @@ export function createFakeHealthSource(options: Partial<FakeHealthOptions> = {})
     settingsOpenCount: 0,
   };
 
-  async function simulateRead(kind: ReadableKind): Promise<void> {
+  async function simulateRead(kind: SyncKind): Promise<void> {
     if (state.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, state.delayMs));
     const failure = isReadable(state.access, kind) ? state.failures[kind] : 'permission';
     if (failure) throw new HealthReadError(failure, `Reading ${kind} failed: ${failure}`);

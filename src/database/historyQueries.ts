@@ -1,6 +1,5 @@
 import type { HistoryCursor, HistoryFilter, SessionListItem } from '@/models/history';
 import type { MuscleRoles } from '@/models/muscle';
-import type { LocalDate } from '@/models/time';
 import { DAY_MS, toDayNumber } from '@/utils/time';
 
 import type { Sql, SqlValue } from './connection';
@@ -92,12 +91,4 @@ export async function selectSessionList(
     isDurationEstimated: row.isDurationEstimated === 1,
     hasRecord: row.hasRecord === 1,
   }));
-}
-
-export async function findFirstSessionDate(sql: Sql): Promise<LocalDate | null> {
-  const [row] = await sql.getAllAsync<{ date: LocalDate | null }>(
-    'SELECT min(localDate) AS date FROM sessions',
-    [],
-  );
-  return row?.date ?? null;
 }

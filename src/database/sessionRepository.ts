@@ -1,6 +1,6 @@
 import type { DailyLoad } from '@/models/readiness';
-import type { Session, SessionOverview } from '@/models/session';
-import type { DateRange } from '@/models/time';
+import { SESSION_OVERVIEW_KEYS, type Session, type SessionOverview } from '@/models/session';
+import type { DateRange, LocalDate } from '@/models/time';
 
 import type { Sql } from './connection';
 import { selectColumns, selectRows, upsertRows, type Table } from './table';
@@ -40,21 +40,6 @@ export const SESSIONS_TABLE: Table<Session> = {
   },
 };
 
-const OVERVIEW_COLUMNS = [
-  'id',
-  'activityType',
-  'name',
-  'start',
-  'durationMin',
-  'localDate',
-  'utcOffsetMin',
-  'rpe',
-  'load',
-  'muscles',
-  'splitDayId',
-  'isStartEstimated',
-] as const;
-
 export async function findSession(sql: Sql, sessionId: string): Promise<Session | undefined> {
   const [session] = await selectRows(sql, SESSIONS_TABLE, 'WHERE id = ?', [sessionId]);
   return session;
@@ -65,7 +50,7 @@ export function selectSessionOverviews(sql: Sql, range: DateRange): Promise<Sess
   return selectColumns(
     sql,
     SESSIONS_TABLE,
-    OVERVIEW_COLUMNS,
+    SESSION_OVERVIEW_KEYS,
     'WHERE localDate BETWEEN ? AND ? ORDER BY start',
     [range.from, range.to],
   );
@@ -85,4 +70,12 @@ export function upsertSessions(sql: Sql, sessions: readonly Session[]): Promise<
 /** Also deletes the session's top sets and detaches its health workouts, by foreign key. */
 export async function deleteSessionRow(sql: Sql, sessionId: string): Promise<void> {
   await sql.runAsync('DELETE FROM sessions WHERE id = ?', [sessionId]);
+}
+
+export async function findFirstSessionDate(sql: Sql): Promise<LocalDate | null> {
+  const [row] = await sql.getAllAsync<{ date: LocalDate | null }>(
+    'SELECT min(localDate) AS date FROM sessions',
+    [],
+  );
+  return row?.date ?? null;
 }

@@ -1,3 +1,4 @@
+import type { RankedSet } from '@/models/records';
 import type { TopSet } from '@/models/session';
 import type { Interval } from '@/models/time';
 
@@ -44,10 +45,7 @@ export async function deleteTopSets(sql: Sql, sessionId: string): Promise<string
   return rows.map((row) => row.exerciseId);
 }
 
-type RecordCandidate = Pick<
-  TopSet,
-  'sessionId' | 'position' | 'sessionStart' | 'exerciseId' | 'e1rm'
-> & { isPR: 0 | 1 };
+type RecordCandidate = RankedSet & { isPR: 0 | 1 };
 
 /**
  * Returns every set whose PR flag can differ after sessions that start within `changed` were

@@ -1,20 +1,17 @@
 import { z } from 'zod';
 
+import { createIntegerSchema, type Limits } from './limits';
 import { muscleSchema } from './muscle';
 import { instantSchema, localDateSchema } from './time';
 
-function createRatingSchema(label: string): z.ZodInt {
-  const message = `${label} must be a whole number from 1 to 5.`;
-  return z.int(message).min(1, message).max(5, message);
-}
-
+export const RATING_LIMITS: Limits = { min: 1, max: 5 };
 export const MAX_ENTERED_SLEEP_MIN = 16 * 60;
 const SLEEP_MESSAGE = `Hours slept must be from 0 to ${MAX_ENTERED_SLEEP_MIN / 60}.`;
 
 export const checkInInputSchema = z.object({
-  feel: createRatingSchema('Feel'),
-  soreness: createRatingSchema('Soreness'),
-  stress: createRatingSchema('Stress'),
+  feel: createIntegerSchema('Feel', RATING_LIMITS),
+  soreness: createIntegerSchema('Soreness', RATING_LIMITS),
+  stress: createIntegerSchema('Stress', RATING_LIMITS),
   /** Overrides the recorded sleep. */
   sleepMin: z
     .int(SLEEP_MESSAGE)

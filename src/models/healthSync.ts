@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { healthAccessSchema, SIGNAL_KINDS } from './health';
+import { healthAccessSchema } from './health';
 import { instantSchema, type LocalDate } from './time';
 
 /** Sleep comes first because its episodes decide which HRV samples count. */
 export const SYNC_KINDS = ['sleep', 'hrv', 'rhr', 'workout'] as const;
-const syncKindSchema = z.enum([...SIGNAL_KINDS, 'workout']);
+const syncKindSchema = z.enum(SYNC_KINDS);
 export type SyncKind = z.infer<typeof syncKindSchema>;
 
 /** The outcome of the latest sync. It describes this phone, so a backup omits it. */

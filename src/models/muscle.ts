@@ -58,6 +58,8 @@ export const MUSCLE_REGIONS: readonly { label: string; muscles: readonly Muscle[
   { label: 'Legs', muscles: ['quads', 'hamstrings', 'glutes', 'adductors', 'calves'] },
 ];
 
+export const CORE_MUSCLES: readonly Muscle[] = ['abs', 'obliques'];
+
 export type Familiarity = 'new' | 'familiar' | 'trained';
 export type RecoveryStatus = 'ready' | 'recovering' | 'fatigued';
 
@@ -81,6 +83,10 @@ export type MuscleStates = Record<Muscle, MuscleState>;
 /** Lists the muscles of `roles` in canonical order, optionally only those with `role`. */
 export function listMuscles(roles: MuscleRoles, role?: MuscleRole): Muscle[] {
   return MUSCLES.filter((muscle) => (role ? roles[muscle] === role : roles[muscle] !== undefined));
+}
+
+export function hasMuscles(roles: MuscleRoles): boolean {
+  return Object.keys(roles).length > 0;
 }
 
 export function createMuscleRoles(

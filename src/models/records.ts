@@ -5,6 +5,12 @@ import type { LocalDate } from './time';
 /** `current` is the exercise's latest PR; a later one has superseded each `former` PR. */
 export type RecordStatus = 'current' | 'former';
 
+/** The fields that decide whether a set is a PR. */
+export type RankedSet = Pick<
+  TopSet,
+  'sessionId' | 'position' | 'sessionStart' | 'exerciseId' | 'e1rm'
+>;
+
 export interface DatedSet extends Omit<TopSet, 'isPR'> {
   /** The session's local date. */
   date: LocalDate;

@@ -1,20 +1,22 @@
 import { z } from 'zod';
 
 import { activityTypeSchema, isResistanceType } from './activity';
+import { RATING_LIMITS } from './checkIn';
 import {
   equipmentSchema,
   exerciseNameSchema,
   MAX_NAME_LENGTH,
   movementPatternSchema,
 } from './exercise';
-import { muscleRolesSchema } from './muscle';
+import { createIntegerSchema } from './limits';
+import { hasMuscles, muscleRolesSchema } from './muscle';
 import { sportSchema } from './sport';
 import { instantSchema, localDateSchema, utcOffsetSchema } from './time';
 
 export const SESSION_LIMITS = {
   durationMin: { min: 1, max: 600 },
   rpe: { min: 1, max: 10 },
-  feel: { min: 1, max: 5 },
+  feel: RATING_LIMITS,
   /** Applies to the typed value in either unit, so it also bounds kilograms. */
   weight: { min: 0, max: 1000 },
   reps: { min: 1, max: 100 },
@@ -24,15 +26,6 @@ export const SESSION_LIMITS = {
 } as const;
 
 export const MAX_NOTES_LENGTH = 5000;
-
-function createIntegerSchema(
-  label: string,
-  { min, max }: { min: number; max: number },
-  unit = '',
-): z.ZodInt {
-  const message = `${label} must be a whole number from ${min} to ${max}${unit}.`;
-  return z.int(message).min(min, message).max(max, message);
-}
 
 const WEIGHT_MESSAGE = `Weight must be a number from ${SESSION_LIMITS.weight.min} to ${SESSION_LIMITS.weight.max}.`;
 export const weightSchema = z
@@ -98,15 +91,12 @@ export type SessionInput = z.infer<typeof sessionInputSchema>;
 export function createSessionInputSchema(now: number): z.ZodType<SessionInput> {
   return sessionInputSchema
     .extend({ start: instantSchema.max(now, 'Start time can’t be in the future.') })
-    .refine(
-      (input) => !isResistanceType(input.activityType) || Object.keys(input.muscles).length > 0,
-      {
-        path: ['muscles'],
-        message: 'Choose at least one muscle.',
-        // Runs despite errors in other fields, so that the form shows all errors at once.
-        when: () => true,
-      },
-    );
+    .refine((input) => !isResistanceType(input.activityType) || hasMuscles(input.muscles), {
+      path: ['muscles'],
+      message: 'Choose at least one muscle.',
+      // Runs despite errors in other fields, so that the form shows all errors at once.
+      when: () => true,
+    });
 }
 
 export const sessionSchema = sessionFieldsSchema.extend({
@@ -136,21 +126,21 @@ export interface SessionWithSets extends Session {
 }
 
 /** The fields that readiness, muscle and plan calculations read. */
-export type SessionOverview = Pick<
-  Session,
-  | 'id'
-  | 'activityType'
-  | 'name'
-  | 'start'
-  | 'durationMin'
-  | 'localDate'
-  | 'utcOffsetMin'
-  | 'rpe'
-  | 'load'
-  | 'muscles'
-  | 'splitDayId'
-  | 'isStartEstimated'
->;
+export const SESSION_OVERVIEW_KEYS = [
+  'id',
+  'activityType',
+  'name',
+  'start',
+  'durationMin',
+  'localDate',
+  'utcOffsetMin',
+  'rpe',
+  'load',
+  'muscles',
+  'splitDayId',
+  'isStartEstimated',
+] as const;
+export type SessionOverview = Pick<Session, (typeof SESSION_OVERVIEW_KEYS)[number]>;
 
 /** Values that another screen passes to the log form; the form supplies the rest. */
 export type SessionTemplate = Partial<

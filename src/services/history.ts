@@ -1,10 +1,6 @@
 import type { Sql } from '@/database/connection';
-import {
-  findFirstSessionDate,
-  selectSessionList,
-  type SearchTerm,
-} from '@/database/historyQueries';
-import { selectSessionOverviews } from '@/database/sessionRepository';
+import { selectSessionList, type SearchTerm } from '@/database/historyQueries';
+import { findFirstSessionDate, selectSessionOverviews } from '@/database/sessionRepository';
 import { searchExercises } from '@/domain/exercises/exerciseSearch';
 import { buildWeeklyRecap, shiftWeek } from '@/domain/history/weeklyRecap';
 import type { HistoryCursor, HistoryFilter, HistoryPage, WeeklyRecap } from '@/models/history';

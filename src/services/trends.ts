@@ -1,4 +1,4 @@
-import { findFirstSessionDate } from '@/database/trendQueries';
+import { findFirstSessionDate } from '@/database/sessionRepository';
 import { BASELINE_DAYS } from '@/domain/signals/baseline';
 import { classifyAgreement, listFeelPoints } from '@/domain/trends/agreement';
 import { findInsights } from '@/domain/trends/insights';

@@ -10,7 +10,7 @@ import {
   toDayNumber,
   toLocalDate,
 } from './time';
-import { fromKilograms } from './units';
+import { fromKilograms, WEIGHT_FRACTION_DIGITS } from './units';
 
 export interface RegionalFormat {
   /** A BCP 47 tag; undefined selects the runtime's default. */
@@ -124,9 +124,9 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')} min`;
 }
 
-/** Returns, for example, "82.5 kg". Two decimals keep 1.25 kg plates exact. */
+/** Returns, for example, "82.5 kg". */
 export function formatWeight(weightKg: number, unit: WeightUnit): string {
-  return `${formatNumber(fromKilograms(weightKg, unit), 2, 0)} ${unit}`;
+  return `${formatNumber(fromKilograms(weightKg, unit), WEIGHT_FRACTION_DIGITS, 0)} ${unit}`;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

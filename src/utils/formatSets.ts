@@ -3,9 +3,7 @@ import type { WeightUnit } from '@/models/settings';
 
 import { formatCount, formatNumber, formatSigned, formatWeight } from './format';
 import { roundNumber } from './math';
-import { fromKilograms } from './units';
-
-const E1RM_FRACTION_DIGITS = 1;
+import { E1RM_FRACTION_DIGITS, fromKilograms } from './units';
 
 function toDisplayedE1rm(e1rmKg: number, unit: WeightUnit): number {
   return roundNumber(fromKilograms(e1rmKg, unit), E1RM_FRACTION_DIGITS);

@@ -27,11 +27,13 @@ export function calculateSampleSd(values: readonly number[]): number {
   return Math.sqrt(squaredSum / (values.length - 1));
 }
 
+export function sortAscending(values: Iterable<number>): number[] {
+  return [...values].sort((left, right) => left - right);
+}
+
 /** Returns the middle value, or the lower of the middle two. `values` must not be empty. */
 export function findLowerMedian(values: readonly number[]): number {
-  const median = [...values].sort((left, right) => left - right)[
-    Math.floor((values.length - 1) / 2)
-  ];
+  const median = sortAscending(values)[Math.floor((values.length - 1) / 2)];
   if (median === undefined) throw new RangeError('findLowerMedian needs at least one value');
   return median;
 }

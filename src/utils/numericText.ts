@@ -1,8 +1,7 @@
 import { formatNumber } from './format';
 import { roundNumber } from './math';
+import { WEIGHT_FRACTION_DIGITS } from './units';
 
-/** Two decimals keep 1.25 kg plates exact. */
-const MAX_FRACTION_DIGITS = 2;
 /** The digit count of the largest valid value, 20,000 kcal. */
 const MAX_INTEGER_DIGITS = 5;
 const SEPARATOR = /[.,]/;
@@ -19,7 +18,7 @@ export function parseNumericText(text: string): number {
 /** Returns editable text: no grouping, the phone's decimal separator, and empty for null. */
 export function toNumericText(value: number | null): string {
   if (value === null) return '';
-  return String(roundNumber(value, MAX_FRACTION_DIGITS)).replace('.', getDecimalSeparator());
+  return String(roundNumber(value, WEIGHT_FRACTION_DIGITS)).replace('.', getDecimalSeparator());
 }
 
 /** Appends a digit or decimal separator, unless the result would be malformed or too long. */
@@ -31,6 +30,6 @@ export function appendCharacter(text: string, character: string): string {
   const isFull =
     fractionDigits === undefined
       ? integerDigits.length >= MAX_INTEGER_DIGITS
-      : fractionDigits.length >= MAX_FRACTION_DIGITS;
+      : fractionDigits.length >= WEIGHT_FRACTION_DIGITS;
   return isFull ? text : text + character;
 }

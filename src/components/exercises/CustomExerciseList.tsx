@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Divider, EmptyState, ListRow, Text } from '@/components/ui';
 import { searchExercises } from '@/domain/exercises/exerciseSearch';
 import type { Exercise } from '@/models/exercise';
+import { hasMuscles } from '@/models/muscle';
 import type { ExerciseLibrary } from '@/services/exerciseLibrary';
 import { spacing } from '@/theme/tokens';
 import { formatCount } from '@/utils/format';
@@ -42,7 +43,7 @@ export function CustomExerciseList({
       renderItem={({ item: exercise }) => (
         <ListRow
           icon="dumbbell"
-          tone={Object.keys(exercise.muscles).length > 0 ? 'accent' : 'amber'}
+          tone={hasMuscles(exercise.muscles) ? 'accent' : 'amber'}
           title={exercise.name}
           subtitle={`${describeExercise(exercise)} · ${formatCount(sessionCounts.get(exercise.id) ?? 0, 'session')}`}
           onPress={() => onSelect(exercise)}

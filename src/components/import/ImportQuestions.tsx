@@ -5,6 +5,7 @@ import type { WorkoutLog } from '@/domain/import/workoutLog';
 import { DATE_ORDERS, type DateOrder, type ImportAnswers } from '@/models/import';
 import type { WeightUnit } from '@/models/settings';
 import { formatDate, formatNumber } from '@/utils/format';
+import { WEIGHT_FRACTION_DIGITS } from '@/utils/units';
 
 const UNIT_OPTIONS: readonly Option<WeightUnit>[] = [
   { value: 'kg', label: 'Kilograms' },
@@ -69,7 +70,7 @@ export function ImportQuestions({
   onChange,
 }: ImportQuestionsProps): ReactElement {
   const { ambiguousDate, unitlessSet } = log;
-  const weightText = formatNumber(unitlessSet?.weight ?? 0, 2, 0);
+  const weightText = formatNumber(unitlessSet?.weight ?? 0, WEIGHT_FRACTION_DIGITS, 0);
   return (
     <>
       {ambiguousDate && (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getDefaultSessionName } from '@/domain/log/createDraft';
 import { resolveDraftStart } from '@/domain/log/draftTime';
 import { findAttachedWorkout } from '@/domain/log/draftWorkouts';
 import { isSetField } from '@/domain/log/numericFields';
+import { getDefaultSessionName } from '@/domain/training/sessionName';
 
 import { EffortCard } from './EffortCard';
 import { ExerciseList } from './ExerciseList';

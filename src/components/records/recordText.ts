@@ -2,7 +2,7 @@ import type { DatedSet, ExerciseBest, RecordMetric } from '@/models/records';
 import type { WeightUnit } from '@/models/settings';
 import { formatCount, formatNumber, formatWeight } from '@/utils/format';
 import { formatE1rmValue, formatSet } from '@/utils/formatSets';
-import { fromKilograms } from '@/utils/units';
+import { fromKilograms, WEIGHT_FRACTION_DIGITS } from '@/utils/units';
 
 export const METRIC_LABELS: Record<RecordMetric, string> = {
   e1rm: 'Estimated 1RM',
@@ -19,7 +19,7 @@ interface MetricFigure {
 export function formatMetric(metric: RecordMetric, value: number, unit: WeightUnit): MetricFigure {
   if (metric === 'reps') return { value: formatNumber(value), unit: value === 1 ? 'rep' : 'reps' };
   if (metric === 'e1rm') return { value: formatE1rmValue(value, unit), unit };
-  return { value: formatNumber(fromKilograms(value, unit), 2, 0), unit };
+  return { value: formatNumber(fromKilograms(value, unit), WEIGHT_FRACTION_DIGITS, 0), unit };
 }
 
 export function getBestValue({ metric, topSet }: ExerciseBest): number {

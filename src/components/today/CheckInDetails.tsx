@@ -2,12 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { MusclePicker } from '@/components/common/MusclePicker';
 import { Chip, ChipGroup, Row, Stack, Stepper, Text } from '@/components/ui';
+import { roundEnteredSleep, SLEEP_STEP_MIN } from '@/domain/readiness/enteredSleep';
 import { SLEEP_TERM } from '@/domain/readiness/score';
-import { MAX_ENTERED_SLEEP_MIN, type CheckInInput } from '@/models/checkIn';
+import type { CheckInInput } from '@/models/checkIn';
 import { formatCount, formatDuration } from '@/utils/format';
-import { clampNumber } from '@/utils/math';
-
-const SLEEP_STEP_MIN = 15;
 
 interface CheckInDetailsProps {
   input: CheckInInput;
@@ -26,13 +24,7 @@ export function CheckInDetails({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function setSleepMin(minutes: number): void {
-    onChange({
-      sleepMin: clampNumber(
-        Math.round(minutes / SLEEP_STEP_MIN) * SLEEP_STEP_MIN,
-        0,
-        MAX_ENTERED_SLEEP_MIN,
-      ),
-    });
+    onChange({ sleepMin: roundEnteredSleep(minutes) });
   }
 
   function toggleSleepEntry(): void {

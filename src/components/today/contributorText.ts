@@ -1,5 +1,11 @@
 import { FEEL_POINTS, LOAD_TERM, SORENESS_TERM } from '@/domain/readiness/score';
-import { ACUTE_DAYS, ACWR_RANGE, CHRONIC_DAYS, MIN_HISTORY_DAYS } from '@/domain/training/workload';
+import {
+  ACUTE_DAYS,
+  ACWR_FRACTION_DIGITS,
+  ACWR_RANGE,
+  CHRONIC_DAYS,
+  MIN_HISTORY_DAYS,
+} from '@/domain/training/workload';
 import { RATING_LABELS } from '@/models/checkIn';
 import type { SyncOutcome } from '@/models/healthSync';
 import type { ComponentKey, ReadinessDay } from '@/models/readiness';
@@ -10,7 +16,7 @@ import type { ContributorText } from './contributor';
 import { describeHrv, describeRhr, describeSleep } from './signalText';
 
 function describeLoadLevel(acwr: number): string {
-  const shownAcwr = roundNumber(acwr, 2);
+  const shownAcwr = roundNumber(acwr, ACWR_FRACTION_DIGITS);
   if (shownAcwr > ACWR_RANGE.max) return 'Above usual';
   return shownAcwr < ACWR_RANGE.min ? 'Light week' : 'Steady';
 }
@@ -31,7 +37,7 @@ function describeLoad({ load }: ReadinessDay): ContributorText {
       explanation: `Tonus compares your last ${ACUTE_DAYS} days with your usual week. That takes ${MIN_HISTORY_DAYS} days of logged or imported training, and counts as 0 until then.`,
     };
   }
-  const ratio = formatNumber(load.acwr, 2);
+  const ratio = formatNumber(load.acwr, ACWR_FRACTION_DIGITS);
   return {
     summary: `${describeLoadLevel(load.acwr)} · ratio ${ratio}`,
     facts: [

@@ -2,7 +2,7 @@ import { isMainSession } from '@/domain/training/plan';
 import { ESTIMATED_RPE } from '@/domain/training/sessionLoad';
 import { isRestorativeType, type ActivityType } from '@/models/activity';
 import type { SimulatedSession } from '@/models/coaching';
-import { createMuscleRoles, listMuscles, type MuscleRoles } from '@/models/muscle';
+import { CORE_MUSCLES, createMuscleRoles, listMuscles, type MuscleRoles } from '@/models/muscle';
 import { SESSION_LIMITS, type SessionTemplate } from '@/models/session';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
@@ -71,8 +71,7 @@ export function selectActivityType(
   if (isRestorativeType(activityType)) return { ...typeDefaults, muscles: {} };
   if (activityType === 'cardio')
     return { ...typeDefaults, muscles: createMuscleRoles([], CARDIO_MUSCLES) };
-  if (activityType === 'core')
-    return { ...typeDefaults, muscles: createMuscleRoles(['abs', 'obliques']) };
+  if (activityType === 'core') return { ...typeDefaults, muscles: createMuscleRoles(CORE_MUSCLES) };
   return usesSplitDays(input.activityType)
     ? { ...input, activityType }
     : selectSplitDay(typeDefaults, plannedDay);

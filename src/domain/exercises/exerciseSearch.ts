@@ -1,4 +1,5 @@
 import type { Exercise } from '@/models/exercise';
+import { compareText } from '@/utils/collections';
 
 import type { ExerciseIndex } from './exerciseIndex';
 import { normalizeExerciseName } from './exerciseName';
@@ -37,9 +38,10 @@ function listAlphabetically(index: ExerciseIndex): readonly Exercise[] {
 
 /** Compares code units, because `localeCompare` is a slow native call on Hermes. */
 function compareNames(first: Exercise, second: Exercise): number {
-  const firstName = getSearchDocument(first).normalizedName;
-  const secondName = getSearchDocument(second).normalizedName;
-  return Number(firstName > secondName) - Number(firstName < secondName);
+  return compareText(
+    getSearchDocument(first).normalizedName,
+    getSearchDocument(second).normalizedName,
+  );
 }
 
 /** Lists matches by descending quality, starting with the exercise that `query` resolves to. */

@@ -1,4 +1,4 @@
-import { getCustomName } from '@/domain/log/createDraft';
+import { getCustomName } from '@/domain/training/sessionName';
 import type { SessionDetail } from '@/models/history';
 import type { SessionTemplate } from '@/models/session';
 

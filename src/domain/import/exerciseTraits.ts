@@ -1,6 +1,7 @@
 import type { ActivityType } from '@/models/activity';
 import type { Exercise } from '@/models/exercise';
 import {
+  CORE_MUSCLES,
   createMuscleRoles,
   listMuscles,
   MUSCLE_LABELS,
@@ -22,8 +23,6 @@ const MUSCLES_BY_CATEGORY = new Map<string, readonly Muscle[]>([
   ['shoulders', ['front_delts', 'side_delts']],
   ['traps', ['upper_back']],
 ]);
-
-const CORE_MUSCLES: readonly Muscle[] = ['abs', 'obliques'];
 
 /** Infers the muscles and pattern of an exercise that the catalogue lacks. */
 export function inferExerciseTraits({

@@ -1,31 +1,16 @@
+import { getCustomName } from '@/domain/training/sessionName';
 import { getWorkoutType } from '@/domain/training/workoutMatching';
-import { ACTIVITY_LABELS, type ActivityType } from '@/models/activity';
-import type { Session, SessionTemplate, SessionWithSets } from '@/models/session';
+import type { ActivityType } from '@/models/activity';
+import type { SessionTemplate, SessionWithSets } from '@/models/session';
 import type { DraftValues, SessionDraft } from '@/models/sessionDraft';
 import type { SessionFormData } from '@/models/sessionForm';
 import type { WeightUnit } from '@/models/settings';
-import type { SplitDay } from '@/models/split';
-import { SPORT_DEFINITIONS } from '@/models/sport';
 import { toNumericText } from '@/utils/numericText';
 
 import { setDraftValues } from './draftChanges';
 import { convertDraftUnit, toDraftExercises } from './draftSets';
 import { findRecentWorkout } from './draftWorkouts';
 import { applySuggestions, createEmptyValues, getDayType, getRepeatedValues } from './suggestions';
-
-/** Returns the name that a session gets when the user types none. */
-export function getDefaultSessionName(
-  { activityType, sport, splitDayId }: Pick<Session, 'activityType' | 'sport' | 'splitDayId'>,
-  splitDays: readonly SplitDay[],
-): string {
-  const dayName = splitDays.find(({ id }) => id === splitDayId)?.name;
-  return dayName ?? (sport ? SPORT_DEFINITIONS[sport].label : ACTIVITY_LABELS[activityType]);
-}
-
-/** A default name becomes empty, so that it follows a change of day, sport or type. */
-export function getCustomName(session: Session, splitDays: readonly SplitDay[]): string {
-  return session.name === getDefaultSessionName(session, splitDays) ? '' : session.name;
-}
 
 function createEmptyDraft(activityType: ActivityType, unit: WeightUnit): SessionDraft {
   return {

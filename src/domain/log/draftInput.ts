@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 
 import { calculateSessionLoad } from '@/domain/training/sessionLoad';
+import { getDefaultSessionName } from '@/domain/training/sessionName';
 import { createSessionInputSchema, type Session, type SessionInput } from '@/models/session';
 import type { SessionDraft } from '@/models/sessionDraft';
 import type { SessionFormData } from '@/models/sessionForm';
 import { parseNumericText } from '@/utils/numericText';
 
-import { getDefaultSessionName } from './createDraft';
 import { parseDraftSet } from './draftSets';
 import { resolveDraftStart } from './draftTime';
 import { findAttachedWorkout } from './draftWorkouts';

@@ -1,6 +1,6 @@
 import { getWorkoutType } from '@/domain/training/workoutMatching';
 import type { ActivityType } from '@/models/activity';
-import { createMuscleRoles } from '@/models/muscle';
+import { createMuscleRoles, hasMuscles } from '@/models/muscle';
 import type { SessionWithSets } from '@/models/session';
 import type { DraftValues, SessionDraft } from '@/models/sessionDraft';
 import type { SessionFormData } from '@/models/sessionForm';
@@ -85,10 +85,9 @@ function getHistoryValues(
   const dayMuscles = day && createMuscleRoles(day.muscles);
   const lastDaySession = findLastDaySession(data, splitDayId);
   if (lastDaySession) {
-    const hasMuscles = Object.keys(lastDaySession.muscles).length > 0;
     return {
       ...getRepeatedValues(lastDaySession, data.unit),
-      ...(!hasMuscles && { muscles: dayMuscles ?? {} }),
+      ...(!hasMuscles(lastDaySession.muscles) && { muscles: dayMuscles ?? {} }),
       ...(lastDaySession.activityType !== activityType && { sport: null }),
     };
   }
@@ -153,6 +152,6 @@ export function selectSplitDay(
   if (draft.sessionId === null) return applySuggestions(changed, data);
   // An imported workout has no details, so its day supplies the muscles.
   const day = data.splitDays.find(({ id }) => id === splitDayId);
-  const needsMuscles = day && Object.keys(draft.muscles).length === 0;
+  const needsMuscles = day && !hasMuscles(draft.muscles);
   return needsMuscles ? { ...changed, muscles: createMuscleRoles(day.muscles) } : changed;
 }

@@ -1,4 +1,5 @@
 import type { MuscleRole } from '@/models/muscle';
+import { sortAscending } from '@/utils/math';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import {
@@ -41,12 +42,10 @@ export function sampleRecoveryCurve(
   const instants = new Set([now, to]);
   for (let instant = from; instant < to; instant += CURVE_STEP_MS) instants.add(instant);
   for (const { start } of events) if (start > from) instants.add(start - 1).add(start);
-  return [...instants]
-    .sort((left, right) => left - right)
-    .map((instant) => ({
-      instant,
-      recoveryPct: toUnroundedRecoveryPct(calculateFatigueAt(events, instant)),
-    }));
+  return sortAscending(instants).map((instant) => ({
+    instant,
+    recoveryPct: toUnroundedRecoveryPct(calculateFatigueAt(events, instant)),
+  }));
 }
 
 /** Compares recovery at the session's start and end; null if it did not fatigue the muscle. */

@@ -1,8 +1,9 @@
 import type { SignalKind, SourceSample } from '@/models/health';
+import type { Limits } from '@/models/limits';
 import { DAY_MS } from '@/utils/time';
 
 /** Values outside these ranges are sensor or sync errors; some exports write 0 for "no reading". */
-const PLAUSIBLE_RANGES: Record<Exclude<SignalKind, 'sleep'>, { min: number; max: number }> = {
+const PLAUSIBLE_RANGES: Record<Exclude<SignalKind, 'sleep'>, Limits> = {
   hrv: { min: 1, max: 500 },
   rhr: { min: 25, max: 150 },
 };

@@ -1,7 +1,9 @@
 import type { Exercise } from '@/models/exercise';
-import type { TopSet, TopSetInput } from '@/models/session';
+import type { RankedSet } from '@/models/records';
+import type { TopSetInput } from '@/models/session';
 import { compareText, groupByKey } from '@/utils/collections';
 import { roundNumber } from '@/utils/math';
+import { E1RM_FRACTION_DIGITS } from '@/utils/units';
 
 /** Linear formulas lose accuracy above ten repetitions. */
 export const MAX_E1RM_REPS = 10;
@@ -18,10 +20,8 @@ export function calculateE1rm(
 
 /** Records compare at the displayed 0.1 kg, so 80 × 5 ties with 70 × 10. */
 export function roundE1rm(e1rm: number): number {
-  return roundNumber(e1rm, 1);
+  return roundNumber(e1rm, E1RM_FRACTION_DIGITS);
 }
-
-type RankedSet = Pick<TopSet, 'sessionId' | 'position' | 'sessionStart' | 'exerciseId' | 'e1rm'>;
 
 /** Best first within one start, so that only a session's best set can be a PR. */
 function compareSets(left: RankedSet, right: RankedSet): number {

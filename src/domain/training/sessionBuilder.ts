@@ -1,11 +1,10 @@
-import { ACTIVITY_LABELS } from '@/models/activity';
 import type { Exercise } from '@/models/exercise';
 import type { Session, SessionFields, TopSet, TopSetInput } from '@/models/session';
-import { SPORT_DEFINITIONS } from '@/models/sport';
 import { getUtcOffsetMin, toLocalDate } from '@/utils/time';
 
 import { calculateE1rm } from './records';
 import { calculateSessionLoad } from './sessionLoad';
+import { getDefaultSessionName } from './sessionName';
 
 interface NewSessionOptions {
   id: string;
@@ -16,10 +15,6 @@ interface NewSessionOptions {
   utcOffsetMin?: number | undefined;
 }
 
-function getDefaultName({ sport, activityType }: SessionFields): string {
-  return sport ? SPORT_DEFINITIONS[sport].label : ACTIVITY_LABELS[activityType];
-}
-
 /** Derives the stored form of a new session: its date, load and split assignment. */
 export function buildSession(fields: SessionFields, options: NewSessionOptions): Session {
   const utcOffsetMin = options.utcOffsetMin ?? getUtcOffsetMin(fields.start);
@@ -27,7 +22,7 @@ export function buildSession(fields: SessionFields, options: NewSessionOptions):
     ...fields,
     ...calculateSessionLoad(fields, options.birthYear),
     id: options.id,
-    name: fields.name || getDefaultName(fields),
+    name: fields.name || getDefaultSessionName(fields, []),
     localDate: toLocalDate(fields.start, utcOffsetMin),
     utcOffsetMin,
     splitAssignedAt: fields.splitDayId === null ? null : fields.start,

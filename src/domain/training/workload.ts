@@ -14,6 +14,7 @@ export const LOAD_LOOKBACK_DAYS = CHRONIC_DAYS + RESTART_GAP_DAYS;
 
 /** The usual range of the acute:chronic workload ratio (estimate). */
 export const ACWR_RANGE = { min: 0.8, max: 1.3 } as const;
+export const ACWR_FRACTION_DIGITS = 2;
 
 /** Loads by day number. A key exists for each date with a session, even one of load 0. */
 export type LoadsByDay = ReadonlyMap<number, number>;

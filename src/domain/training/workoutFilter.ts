@@ -1,11 +1,9 @@
 import type { SourceWorkout } from '@/models/health';
+import type { Limits } from '@/models/limits';
 import { SESSION_LIMITS } from '@/models/session';
 import { MINUTE_MS } from '@/utils/time';
 
-function toPlausibleInteger(
-  value: number | null,
-  { min, max }: { min: number; max: number },
-): number | null {
+function toPlausibleInteger(value: number | null, { min, max }: Limits): number | null {
   if (value === null) return null;
   const rounded = Math.round(value);
   return rounded >= min && rounded <= max ? rounded : null;

@@ -1,7 +1,7 @@
 import { NORMAL_SCORE } from '@/domain/readiness/score';
 import type { ReadinessDay, SignalReading } from '@/models/readiness';
 import type { Insight } from '@/models/trend';
-import { calculateMean, calculateSampleSd } from '@/utils/math';
+import { calculateMean, calculateSampleSd, sortAscending } from '@/utils/math';
 
 import { getDayLoad, type TrendHistory } from './trendDays';
 
@@ -41,10 +41,6 @@ function listOutcomes(mornings: readonly ReadinessDay[], outcome: Insight['outco
     .flatMap(
       (morning) => (outcome === 'feel' ? morning.checkIn?.feel : getHeartScore(morning)) ?? [],
     );
-}
-
-function sortAscending(values: readonly number[]): number[] {
-  return [...values].sort((left, right) => left - right);
 }
 
 /** A hard day has at least the median load of the training days. */

@@ -1,3 +1,4 @@
+import { ACWR_FRACTION_DIGITS } from '@/domain/training/workload';
 import type { DateRange, LocalDate } from '@/models/time';
 import type {
   RecordedDay,
@@ -18,7 +19,7 @@ const MIN_MOVING_AVERAGE_VALUES = 4;
 const MIN_PERIOD_COVERAGE = 0.25;
 
 export function getFractionDigits(metric: TrendMetric): number {
-  return metric === 'acwr' ? 2 : 0;
+  return metric === 'acwr' ? ACWR_FRACTION_DIGITS : 0;
 }
 
 /** Days are averaged together only within one key. Minutes asleep compare across sources. */

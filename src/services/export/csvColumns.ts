@@ -1,12 +1,12 @@
 import { ACTIVITY_LABELS } from '@/models/activity';
 import { EQUIPMENT_LABELS, PATTERN_LABELS } from '@/models/exercise';
-import { MUSCLE_LABELS, MUSCLES, type MuscleRole } from '@/models/muscle';
+import { listMuscles, MUSCLE_LABELS, type MuscleRole } from '@/models/muscle';
 import type { LoadMethod, TopSet } from '@/models/session';
 import type { Settings, WeightUnit } from '@/models/settings';
 import { SPORT_DEFINITIONS } from '@/models/sport';
 import { roundNumber } from '@/utils/math';
 import { getMinuteOfDay, toTimeOfDay } from '@/utils/time';
-import { fromKilograms } from '@/utils/units';
+import { E1RM_FRACTION_DIGITS, fromKilograms, WEIGHT_FRACTION_DIGITS } from '@/utils/units';
 
 import type { ExportedSession } from './exportedSessions';
 
@@ -36,20 +36,19 @@ function joinLabels<Key extends string>(keys: Key[], labels: Record<Key, string>
 }
 
 function formatMuscles({ muscles }: ExportedSession, role: MuscleRole): string {
-  return joinLabels(
-    MUSCLES.filter((muscle) => muscles[muscle] === role),
-    MUSCLE_LABELS,
-  );
+  return joinLabels(listMuscles(muscles, role), MUSCLE_LABELS);
 }
 
 function formatTopSet({ exercise, setCount, weightKg, reps }: TopSet, unit: WeightUnit): string {
-  return `${exercise} ${setCount} × ${roundNumber(fromKilograms(weightKg, unit), 2)} × ${reps}`;
+  return `${exercise} ${setCount} × ${roundNumber(fromKilograms(weightKg, unit), WEIGHT_FRACTION_DIGITS)} × ${reps}`;
 }
 
 function formatRecords(topSets: readonly TopSet[], unit: WeightUnit): string {
   return topSets
     .flatMap(({ exercise, e1rm, isPR }) =>
-      isPR && e1rm !== null ? `${exercise} ${roundNumber(fromKilograms(e1rm, unit), 1)}` : [],
+      isPR && e1rm !== null
+        ? `${exercise} ${roundNumber(fromKilograms(e1rm, unit), E1RM_FRACTION_DIGITS)}`
+        : [],
     )
     .join(LIST_SEPARATOR);
 }

@@ -1,9 +1,10 @@
+import { BASELINE_DAYS } from '@/domain/signals/baseline';
 import type { SyncKind, SyncRecord } from '@/models/healthSync';
 import type { Interval } from '@/models/time';
+import { MAX_TREND_DAYS } from '@/models/trend';
 import { DAY_MS } from '@/utils/time';
 
-/** The longest trend range plus a baseline. */
-const HISTORY_MS = 208 * DAY_MS;
+const HISTORY_MS = (MAX_TREND_DAYS + BASELINE_DAYS) * DAY_MS;
 /** Watches write and rewrite values days late, so each sync re-reads a trailing window. */
 const REREAD_MS = 7 * DAY_MS;
 /** The unit in which the first sync reports progress and a workout read resumes. */

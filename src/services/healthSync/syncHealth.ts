@@ -7,6 +7,7 @@ import type { Interval } from '@/models/time';
 import { HealthReadError } from '@/platform/health/healthSource';
 import type { ServiceContext } from '@/services/context';
 import { storedSyncRecord } from '@/services/storedValues';
+import type { ProgressListener } from '@/utils/progress';
 
 import { planReads } from './readPlan';
 import { replaceCachedSamples } from './sampleCache';
@@ -32,7 +33,7 @@ function listReadableKinds(access: HealthAccess, settings: Settings): SyncKind[]
 async function readWindows<Item>(
   windows: readonly Interval[],
   readWindow: (window: Interval) => Promise<Item[]>,
-  onProgress: (share: number) => void,
+  onProgress: ProgressListener,
 ): Promise<ReadResult<Item>> {
   const pages: Item[][] = [];
   for (const window of windows) {
@@ -53,7 +54,7 @@ async function syncKind(
   settings: Settings,
   kind: SyncKind,
   windows: readonly Interval[],
-  onProgress: (share: number) => void,
+  onProgress: ProgressListener,
 ): Promise<ReadResult<Interval>> {
   const { healthSource, database } = context;
   if (kind === 'workout') {
@@ -87,7 +88,7 @@ async function syncKind(
 export async function syncHealth(
   context: ServiceContext,
   settings: Settings,
-  onProgress?: (share: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<SyncRecord> {
   const now = context.getNow();
   const previous = await storedSyncRecord.load(context.storage);

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { Card, CardHeader, Ring, Row, Stack, Text } from '@/components/ui';
 import type { Projection, Simulation } from '@/domain/coaching/simulation';
 import { getBand, MAX_SCORE } from '@/domain/readiness/score';
-import { ACWR_RANGE, MIN_HISTORY_DAYS } from '@/domain/training/workload';
+import { ACWR_FRACTION_DIGITS, ACWR_RANGE, MIN_HISTORY_DAYS } from '@/domain/training/workload';
 import { FIXED_LAYOUT_FONT_SCALE, sizes } from '@/theme/tokens';
 import { BAND_TONES } from '@/theme/tones';
 import { formatNumber } from '@/utils/format';
 import { roundNumber } from '@/utils/math';
-
-const ACWR_DIGITS = 2;
 
 function ProjectionRing({
   label,
@@ -18,7 +16,7 @@ function ProjectionRing({
   label: string;
   projection: Projection;
 }): ReactElement {
-  const isLoadHigh = acwr !== null && roundNumber(acwr, ACWR_DIGITS) > ACWR_RANGE.max;
+  const isLoadHigh = acwr !== null && roundNumber(acwr, ACWR_FRACTION_DIGITS) > ACWR_RANGE.max;
   return (
     <Stack isFlexible align="center" gap="xs">
       <Ring
@@ -37,7 +35,7 @@ function ProjectionRing({
         </Text>
         {acwr !== null && (
           <Text variant="detail" align="center" color={isLoadHigh ? 'amber' : undefined}>
-            Load ratio {formatNumber(acwr, ACWR_DIGITS)}
+            Load ratio {formatNumber(acwr, ACWR_FRACTION_DIGITS)}
             {isLoadHigh && ' · high'}
           </Text>
         )}
