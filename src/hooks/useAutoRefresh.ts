@@ -3,16 +3,23 @@ import { AppState } from 'react-native';
 
 import { invalidateScreenData } from '@/stores/revisionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { startHealthSync } from '@/stores/syncStore';
+import { startHealthSync, useSyncStore } from '@/stores/syncStore';
 import { setRegionalFormat } from '@/utils/format';
-import { MINUTE_MS } from '@/utils/time';
+import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { useAppContext } from './useAppContext';
 
 /** Every zone's offset is a multiple of 15 minutes, so these ticks include local midnight. */
 const TICK_MS = 15 * MINUTE_MS;
+/** An app that stays open gets no foreground event. Not every tick syncs, because reads have a quota. */
+const MAX_SYNC_AGE_MS = HOUR_MS;
 
-/** Syncs at launch and on foreground, and refreshes screens as recovery and the date advance. */
+function isSyncStale(now: number): boolean {
+  const { completedAt } = useSyncStore.getState().record;
+  return completedAt !== null && now - completedAt >= MAX_SYNC_AGE_MS;
+}
+
+/** Keeps health data synced, and refreshes screens as recovery and the date advance. */
 export function useAutoRefresh(): void {
   const context = useAppContext();
   const isOnboarded = useSettingsStore((settings) => settings.isOnboarded);
@@ -27,6 +34,7 @@ export function useAutoRefresh(): void {
         () => {
           invalidateScreenData();
           scheduleTick();
+          if (isSyncStale(context.getNow())) void startHealthSync(context);
         },
         TICK_MS - (context.getNow() % TICK_MS),
       );

@@ -2,7 +2,7 @@ import { selectSessionOverviews } from '@/database/sessionRepository';
 import { findDayChoice, selectScheduledDays } from '@/database/splitRepository';
 import { calculateMuscleStates } from '@/domain/muscles/muscleStates';
 import { getHistoryRanges } from '@/domain/readiness/readinessDays';
-import { findLimitingMuscle, resolvePlan } from '@/domain/training/plan';
+import { findLimitingMuscle, isTodaySession, resolvePlan } from '@/domain/training/plan';
 import { sumDailyLoads } from '@/domain/training/workload';
 import type { TodaySnapshot } from '@/models/today';
 import { addDays, getTrailingRange, toLocalDate } from '@/utils/time';
@@ -29,7 +29,7 @@ export function loadToday(context: ServiceContext): Promise<TodaySnapshot> {
     if (!day) throw new Error(`readReadinessDays returned no entry for ${today}`);
 
     const splitDays = await selectScheduledDays(sql);
-    const todaySessions = sessions.filter((session) => session.localDate === today);
+    const todaySessions = sessions.filter((session) => isTodaySession(session, today));
     const plan = resolvePlan(splitDays, await findDayChoice(sql, today), todaySessions);
     const muscles = calculateMuscleStates(sessions, now);
     return {

@@ -38,6 +38,8 @@ function BriefingButton({
     else if (action.kind === 'logOption') void logOption.run(action.option);
     else if (action.kind === 'logDay')
       navigation.navigate('LogSession', { template: action.template });
+    else if (action.kind === 'addMuscles')
+      navigation.navigate('LogSession', { sessionId: action.sessionId });
     else navigation.navigate('Tabs', { screen: 'Muscles' });
   }
 
@@ -65,7 +67,12 @@ export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactEl
         <Text variant="cardTitle">{headline}</Text>
         <Text>{sentences.join(' ')}</Text>
       </Stack>
-      {action && <BriefingButton action={action} isPrimary={isTrainingAdvised} />}
+      {action && (
+        <BriefingButton
+          action={action}
+          isPrimary={isTrainingAdvised || action.kind === 'addMuscles'}
+        />
+      )}
     </Card>
   );
 }

@@ -82,9 +82,11 @@ export function ForecastStrip({
   const { hours, currentHour, bestHour } = forecast;
   const [width, setWidth] = useState(0);
   const spokenHour = selectedHour ?? currentHour;
+  // The scale never starts below 0, so that a very low day has short bars.
+  const topScore = Math.max(bestHour.score, MIN_SCORE_SPAN);
   const scoreSpan = Math.max(
     MIN_SCORE_SPAN,
-    bestHour.score - Math.min(...hours.map(({ score }) => score)),
+    topScore - Math.min(...hours.map(({ score }) => score)),
   );
 
   function selectIndex(index: number): void {
@@ -126,7 +128,7 @@ export function ForecastStrip({
             <HourColumn
               key={hour.start}
               hour={hour}
-              heightShare={Math.max(MIN_BAR_SHARE, 1 - (bestHour.score - hour.score) / scoreSpan)}
+              heightShare={Math.max(MIN_BAR_SHARE, 1 - (topScore - hour.score) / scoreSpan)}
               isHighlighted={highlightedHours.includes(hour)}
               axisLabel={getAxisLabel(hour, index, hours.length)}
             />

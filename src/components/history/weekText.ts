@@ -20,12 +20,14 @@ export function findWeekName(week: DateRange, today: LocalDate): string | undefi
 export function describeLoadChange({
   week,
   today,
+  firstSessionDate,
   sessionCount,
   loadChangePct,
 }: WeeklyRecap): string {
   const isUnfinished = week.to >= today;
   if (sessionCount === 0)
     return isUnfinished ? 'No sessions yet this week' : 'No sessions that week';
+  if (firstSessionDate !== null && firstSessionDate >= week.from) return 'Your first logged week';
   const reference = isUnfinished ? 'this point last week' : 'the week before';
   if (loadChangePct === null) return `No training ${isUnfinished ? 'by ' : ''}${reference}`;
   if (loadChangePct === 0) return `Same load as ${reference}`;

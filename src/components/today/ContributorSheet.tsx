@@ -54,6 +54,9 @@ export function ContributorSheet({
       {componentKey === 'modifiers' && (
         <Button label={text.facts.length > 0 ? 'Edit check-in' : 'Check in'} onPress={onCheckIn} />
       )}
+      {componentKey === 'sleep' && text.facts.length === 0 && (
+        <Button label="Enter hours slept" onPress={onCheckIn} />
+      )}
       <Button
         label="Learn more"
         icon="book-open-outline"

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
+import { MAX_SCORE } from '@/domain/readiness/score';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 import {
   COMPONENT_KEYS,
@@ -50,7 +51,7 @@ export function ReadinessCard({
 }: ReadinessCardProps): ReactElement {
   const sync = { status: useHealthStatus(), record: useSyncStore(({ record }) => record) };
   const [openKey, setOpenKey] = useState<ComponentKey | null>(null);
-  const { components, activeModifiers } = readiness;
+  const { score, components, activeModifiers } = readiness;
   const scalePoints = Math.max(MIN_SCALE_POINTS, ...Object.values(components).map(Math.abs));
 
   return (
@@ -71,6 +72,9 @@ export function ReadinessCard({
           />
         ))}
       </Stack>
+      {(score === 0 || score === MAX_SCORE) && (
+        <Text variant="detail">The score stops at {score}, so the points are scaled to fit.</Text>
+      )}
       {activeModifiers.length > 0 && <ModifierList modifiers={activeModifiers} />}
       {openKey && (
         <ContributorSheet

@@ -1,3 +1,4 @@
+import { isMissingMuscles } from '@/domain/history/missingMuscles';
 import type { SessionOption } from '@/models/coaching';
 import type { SessionTemplate } from '@/models/session';
 import type { SplitDay } from '@/models/split';
@@ -11,6 +12,7 @@ export type BriefingAction = { label: string } & (
   | { kind: 'logDay'; template: SessionTemplate }
   | { kind: 'logOption'; option: SessionOption }
   | { kind: 'swap'; day: SplitDay }
+  | { kind: 'addMuscles'; sessionId: string }
   | { kind: 'showMuscles' }
 );
 
@@ -20,7 +22,10 @@ export function getBriefingAction(
   decision: Decision,
 ): BriefingAction | null {
   if (decision.kind === 'sick' || decision.kind === 'protectSleep') return null;
-  if (decision.kind === 'done') return { kind: 'showMuscles', label: 'See muscle recovery' };
+  if (decision.kind === 'done')
+    return isMissingMuscles(decision.session)
+      ? { kind: 'addMuscles', label: 'Add muscles', sessionId: decision.session.id }
+      : { kind: 'showMuscles', label: 'See muscle recovery' };
   if (decision.kind === 'swap')
     return { kind: 'swap', label: `Swap to ${decision.day.name}`, day: decision.day };
 

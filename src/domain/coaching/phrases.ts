@@ -41,7 +41,12 @@ export function formatDayPart(instant: number, now: number): string {
   const today = toLocalDate(now);
   const date = toLocalDate(isAfterMidnight ? instant - 12 * HOUR_MS : instant);
   const dayOffset = countDaysBetween(today, date);
-  if (dayOffset <= 0) return part ? `this ${part}` : 'tonight';
   if (dayOffset >= WEEK_DAYS) return formatRelativeDate(date, today);
-  return `${dayOffset === 1 ? 'tomorrow' : formatDate(date, 'weekday')} ${part ?? 'night'}`;
+  if (dayOffset <= 0 && part) return `this ${part}`;
+  if (dayOffset < 0) return 'tonight';
+  // Read after midnight, "tonight" and "tomorrow" would be understood as one day earlier.
+  const isNowAfterMidnight = getMinuteOfDay(now) / 60 < MORNING_START_HOUR;
+  if (isNowAfterMidnight || dayOffset > 1)
+    return `${formatDate(date, 'weekday')} ${part ?? 'night'}`;
+  return dayOffset === 0 ? 'tonight' : `tomorrow ${part ?? 'night'}`;
 }

@@ -1,3 +1,4 @@
+import { isMissingMuscles } from '@/domain/history/missingMuscles';
 import type { Briefing } from '@/models/coaching';
 import { listMuscles } from '@/models/muscle';
 import type { SessionOverview } from '@/models/session';
@@ -29,12 +30,17 @@ function buildDoneBriefing(snapshot: TodaySnapshot, session: SessionOverview): B
   const dayName = splitDays.find((day) => day.id === session.splitDayId)?.name ?? 'Training';
   const repetition = plan.day?.id === session.splitDayId ? ' again' : '';
   const effort = session.rpe === null ? '' : ` at RPE ${session.rpe}`;
+  const outlook = isMissingMuscles(session)
+    ? ['Add its split day or muscles, so that your plan and recovery take it into account.']
+    : [
+        describeSessionRecovery(snapshot, session),
+        ...(plan.day ? [`Next up is ${plan.day.name}${repetition}.`] : []),
+      ];
   return {
     headline: `${capitalizeText(dayName)} done, now recover`,
     sentences: [
       `You put in ${formatDuration(session.durationMin)}${effort}, for a load of ${formatNumber(session.load)}.`,
-      describeSessionRecovery(snapshot, session),
-      ...(plan.day ? [`Next up is ${plan.day.name}${repetition}.`] : []),
+      ...outlook,
     ],
   };
 }

@@ -50,8 +50,10 @@ function describeDataLimit(day: ReadinessDay, score: number): string | null {
   const hasHeartSignal = (hrv.value ?? rhr.value ?? yesterdayRhr) !== null;
   const hasRecordedSleep = sleep.value !== null && (checkIn?.sleepMin ?? null) === null;
   if (hasHeartSignal || hasRecordedSleep) return null;
-  return checkIn
-    ? `With no watch data today, your ${score} comes from your check-in and training`
+  if (checkIn)
+    return `With no watch data today, your ${score} comes from your check-in and training`;
+  return score === NORMAL_SCORE
+    ? `With no watch data or check-in today, your score stays at a neutral ${score}`
     : `With no watch data or check-in today, your ${score} comes from training load alone`;
 }
 

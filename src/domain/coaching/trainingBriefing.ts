@@ -20,13 +20,25 @@ function wasLowYesterday({ previousDays }: TodaySnapshot): boolean {
   return previousDays.at(-1)?.readiness?.band === 'low';
 }
 
+function wasSickYesterday({ previousDays }: TodaySnapshot): boolean {
+  return previousDays.at(-1)?.checkIn?.isSick ?? false;
+}
+
+/** A check-in lasts one date, so an illness that continues is unknown until the next one. */
+function describeRecentSickness({ day }: TodaySnapshot): string {
+  return day.checkIn
+    ? 'You were sick yesterday, so start gently and stop if you feel worse.'
+    : 'You were sick yesterday, so check in first, and rest if you still are.';
+}
+
 function getPlannedHeadline(
   snapshot: TodaySnapshot,
   kind: 'push' | 'asPlanned',
   dayName: string,
 ): string {
   const score = getCoachingScore(snapshot);
-  if (findOngoingBreakDays(snapshot) !== null) return `Ease back in with ${dayName}`;
+  if (findOngoingBreakDays(snapshot) !== null || wasSickYesterday(snapshot))
+    return `Ease back in with ${dayName}`;
   if (kind === 'push')
     return score >= PEAK_SCORE ? `In top shape for ${dayName}` : `A strong day for ${dayName}`;
   if (wasLowYesterday(snapshot)) return `Back on track for ${dayName}`;
@@ -62,8 +74,11 @@ function describePlannedEffort(
   if (breakDays !== null)
     return `After ${breakDays} days without lifting, start below your old weights and treat RPE ${maxRpe} as a ceiling.`;
   const { limitingMuscle } = snapshot;
-  const instruction =
+  const usualInstruction =
     kind === 'push' ? `work up to RPE ${maxRpe}` : `train as usual, up to RPE ${maxRpe}`;
+  const instruction = wasSickYesterday(snapshot)
+    ? `treat RPE ${maxRpe} as a ceiling`
+    : usualInstruction;
   // No planned muscle is flagged here, but the day's exercises may use one that is.
   const flaggedMuscles = snapshot.day.checkIn?.flaggedMuscles ?? [];
   if (flaggedMuscles.length > 0)
@@ -117,13 +132,15 @@ export function buildTrainingBriefing(
   schedule: SleepSchedule,
 ): Briefing {
   const wakingDay = getWakingDay(snapshot.now, schedule);
-  const timing = describeTiming(snapshot, schedule);
+  const closingSentence = wasSickYesterday(snapshot)
+    ? describeRecentSickness(snapshot)
+    : describeTiming(snapshot, schedule);
   return {
     headline: getHeadline(snapshot, decision, wakingDay),
     sentences: [
       describeScoreReason(snapshot),
       describeEffort(snapshot, decision, wakingDay),
-      ...(timing ? [timing] : []),
+      ...(closingSentence ? [closingSentence] : []),
     ],
   };
 }

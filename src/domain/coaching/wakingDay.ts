@@ -1,3 +1,4 @@
+import { isTodaySession } from '@/domain/training/plan';
 import type { SessionOverview } from '@/models/session';
 import type { SleepSchedule } from '@/models/settings';
 import type { LocalDate } from '@/models/time';
@@ -59,6 +60,6 @@ export function listCurrentSessions(
 ): SessionOverview[] {
   const earliestStart = wakingDay.phase === 'beforeWake' ? Infinity : wakingDay.wakeAt;
   return sessions.filter(
-    (session) => session.localDate === day.date || session.start >= earliestStart,
+    (session) => isTodaySession(session, day.date) || session.start >= earliestStart,
   );
 }

@@ -2,7 +2,9 @@ import type { ActivityType } from '@/models/activity';
 import type { MuscleState, MuscleStates } from '@/models/muscle';
 import type { SessionOverview } from '@/models/session';
 import type { DayChoice, Plan, ScheduledDay, SplitDay } from '@/models/split';
+import type { LocalDate } from '@/models/time';
 import { findMaxBy } from '@/utils/collections';
+import { toLocalDate } from '@/utils/time';
 
 const MAIN_SESSION_TYPES: readonly ActivityType[] = ['strength', 'functional', 'hybrid'];
 
@@ -11,6 +13,17 @@ export function isMainSession(
   session: Pick<SessionOverview, 'activityType' | 'splitDayId'>,
 ): boolean {
   return session.splitDayId !== null || MAIN_SESSION_TYPES.includes(session.activityType);
+}
+
+/**
+ * Whether the session is dated `today` both where it happened and in the phone's current zone.
+ * Westward travel can repeat a date, and its earlier training must not mark it as done again.
+ */
+export function isTodaySession(
+  session: Pick<SessionOverview, 'localDate' | 'start'>,
+  today: LocalDate,
+): boolean {
+  return session.localDate === today && toLocalDate(session.start) === today;
 }
 
 /** Returns the day that follows `splitDayId` cyclically; the first day for an unknown id. */

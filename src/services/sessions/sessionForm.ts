@@ -9,6 +9,7 @@ import {
 import { selectTopSets } from '@/database/topSetRepository';
 import { selectLinkedWorkouts, selectUnloggedWorkouts } from '@/database/workoutLinkQueries';
 import type { ExerciseIndex } from '@/domain/exercises/exerciseIndex';
+import { isTodaySession } from '@/domain/training/plan';
 import type { HealthWorkout } from '@/models/health';
 import type { Session, SessionWithSets } from '@/models/session';
 import type { ExerciseHistory, SessionFormData } from '@/models/sessionForm';
@@ -57,7 +58,7 @@ export async function loadSessionForm(
   const { now, plan, splitDays, sessions } = await loadToday(context);
   // `plan.isDone` is also true after an imported workout, whose planned day is still to be logged.
   const isDayLogged = sessions.some(
-    ({ localDate, splitDayId }) => splitDayId !== null && localDate === toLocalDate(now),
+    (session) => session.splitDayId !== null && isTodaySession(session, toLocalDate(now)),
   );
   return context.database.read(async (sql) => {
     const stored = sessionId === undefined ? null : await readSession(sql, sessionId);

@@ -76,6 +76,10 @@ test('manual mode names the check-in as the source', () => {
   );
 });
 
+test('a day without any input is not attributed to training load', () => {
+  expect(getText({ sessions: buildSessions([3]) })).toContain('your score stays at a neutral 50');
+});
+
 test('without a score the briefing says so and follows the plan', () => {
   expect(getText({})).toMatch(/^Push, as planned\. There’s no score yet/);
 });
