@@ -34,3 +34,11 @@ export function formatSet(
     weightKg === 0 ? formatCount(reps, 'rep') : `${formatWeight(weightKg, unit)} × ${reps}`;
   return setCount > 1 ? `${setCount} × ${singleSet}` : singleSet;
 }
+
+/** Like `formatSet`, but ignores any `setCount`. */
+export function formatSingleSet(
+  { weightKg, reps }: Pick<TopSetInput, 'weightKg' | 'reps'>,
+  unit: WeightUnit,
+): string {
+  return formatSet({ weightKg, reps }, unit);
+}

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { playSelectionHaptic } from '@/components/ui';
+import { createAdjustableProps, createHorizontalPan, playSelectionHaptic } from '@/components/ui';
 import { clampNumber } from '@/utils/math';
 
 import { findNearestIndex, type ChartPoint, type ChartScales } from './chartGeometry';
@@ -24,9 +24,7 @@ interface ChartScrubberProps extends ChartScrubbing {
   children: ReactNode;
 }
 
-/** A drag scrubs if it passes this distance horizontally first, and otherwise scrolls the page. */
 const DRAG_THRESHOLD = 6;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** From iOS 26 a rightward drag anywhere pops the screen, which competes with scrubbing. */
 function useEdgeOnlyBackSwipe(): void {
@@ -56,10 +54,11 @@ export function ChartScrubber({
     onSelect(index);
   }
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+  function stepSelection(direction: 1 | -1): void {
+    onSelect(clampNumber(currentIndex + direction, 0, lastIndex));
+  }
+
+  const pan = createHorizontalPan(DRAG_THRESHOLD)
     .onStart(selectNearestPoint)
     .onUpdate(selectNearestPoint);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectNearestPoint);
@@ -67,16 +66,9 @@ export function ChartScrubber({
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View
-        accessible
-        // iOS derives no adjustable trait from role="slider".
-        accessibilityRole="adjustable"
+        {...createAdjustableProps(stepSelection)}
         aria-label={accessibilityLabel}
         aria-valuetext={describePoint(currentIndex)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-          onSelect(clampNumber(currentIndex + step, 0, lastIndex));
-        }}
       >
         {children}
       </View>

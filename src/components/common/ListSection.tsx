@@ -12,22 +12,29 @@ export function SectionHeading({ title }: { title: string }): ReactElement {
   );
 }
 
-/** A card of rows under a heading. */
-export function ListSection({
-  title,
-  children,
-}: {
+interface ListSectionProps {
   title: string;
+  footnote?: string;
+  /** One element per row. */
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A card of rows under a heading. */
+export function ListSection({ title, footnote, children }: ListSectionProps): ReactElement {
   return (
     <Stack>
       <SectionHeading title={title} />
       <ListCard>{children}</ListCard>
+      {footnote && (
+        <Text variant="detail" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  footnote: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

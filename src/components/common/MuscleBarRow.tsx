@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, ProgressBar, Row, Stack, Text, Touchable, useIsCompact } from '@/components/ui';
-import { getRecoveryStatus } from '@/domain/muscles/fatigue';
 import { MUSCLE_LABELS, type Muscle, type MuscleState } from '@/models/muscle';
 import { sizes, spacing, type Tone } from '@/theme/tokens';
-import { RECOVERY_TONES } from '@/theme/tones';
 import { formatRelativeDateTime } from '@/utils/format';
+
+import { getRecoveryTone } from './recoveryTone';
 
 interface MuscleBarRowProps {
   muscle: Muscle;
@@ -99,7 +99,7 @@ export function MuscleRecoveryRow({
       muscle={state.muscle}
       subtitle={subtitle}
       share={state.recoveryPct / 100}
-      tone={RECOVERY_TONES[getRecoveryStatus(state.recoveryPct)]}
+      tone={getRecoveryTone(state.recoveryPct)}
       valueText={`${state.recoveryPct}%`}
       {...props}
     />

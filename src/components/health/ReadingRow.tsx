@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Figure, IconTile, Row, Stack, Text, type IconName } from '@/components/ui';
+import { HEALTH_KIND_ICONS } from '@/components/common/healthIcons';
+import { Figure, IconTile, Row, Stack, Text } from '@/components/ui';
 import { HEALTH_KIND_LABELS, type HealthKind } from '@/models/health';
 import type { LatestReading } from '@/models/healthSync';
 import type { LocalDate } from '@/models/time';
@@ -9,13 +10,11 @@ import { spacing } from '@/theme/tokens';
 import { capitalizeText, formatDuration, formatNumber, formatRelativeDate } from '@/utils/format';
 
 /** A kind without a unit is a duration. */
-const KIND_STYLES: Record<HealthKind, { icon: IconName; unit?: string }> = {
-  hrv: { icon: 'heart-pulse', unit: 'ms' },
-  sleep: { icon: 'weather-night' },
-  rhr: { icon: 'heart-outline', unit: 'bpm' },
-  workout: { icon: 'run' },
-  hr: { icon: 'pulse', unit: 'bpm' },
-  energy: { icon: 'fire', unit: 'kcal' },
+const UNITS: Partial<Record<HealthKind, string>> = {
+  hrv: 'ms',
+  rhr: 'bpm',
+  hr: 'bpm',
+  energy: 'kcal',
 };
 
 interface ReadingRowProps {
@@ -27,10 +26,10 @@ interface ReadingRowProps {
 }
 
 export function ReadingRow({ kind, latest, explanation, today }: ReadingRowProps): ReactElement {
-  const { icon, unit } = KIND_STYLES[kind];
+  const unit = UNITS[kind];
   return (
     <Row accessible gap="md" align={explanation ? 'flex-start' : 'center'} style={styles.row}>
-      <IconTile name={icon} tone={explanation ? 'amber' : 'accent'} />
+      <IconTile name={HEALTH_KIND_ICONS[kind]} tone={explanation ? 'amber' : 'accent'} />
       <Stack isFlexible gap="xxs">
         <Row justify="space-between" isWrapping>
           <Stack style={styles.title}>

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { HEALTH_KIND_LABELS } from '@/models/health';
-import { SYNC_KINDS, type HealthStatus, type SyncRecord } from '@/models/healthSync';
+import { SYNC_KINDS, type SyncOutcome } from '@/models/healthSync';
 import type { Tone } from '@/theme/tokens';
 import { formatList } from '@/utils/format';
 
@@ -11,9 +11,7 @@ export interface HealthNotice {
   message: string;
 }
 
-interface HealthState {
-  status: HealthStatus;
-  record: SyncRecord;
+interface HealthState extends SyncOutcome {
   errorMessage: string | null;
   storeName: string;
 }

@@ -2,7 +2,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 import { useIsFirstSyncRunning } from '@/hooks/useIsFirstSyncRunning';
-import type { HealthStatus, SyncRecord } from '@/models/healthSync';
+import type { HealthStatus, SyncOutcome, SyncRecord } from '@/models/healthSync';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { requestHealthAccess, startHealthSync, useSyncStore } from '@/stores/syncStore';
 
@@ -10,9 +10,7 @@ import { getHealthNotice, type HealthNotice } from './healthNotice';
 
 export type AccessActionKind = 'request' | 'openSettings' | 'install';
 
-export interface HealthConnection {
-  status: HealthStatus;
-  record: SyncRecord;
+export interface HealthConnection extends SyncOutcome {
   storeName: string;
   notice: HealthNotice | null;
   isSyncing: boolean;

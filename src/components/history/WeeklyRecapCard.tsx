@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import {
   Card,
+  createHorizontalPan,
   Divider,
   Icon,
   playSelectionHaptic,
@@ -25,7 +26,6 @@ interface WeeklyRecapCardProps {
   onChangeWeek: (weekOffset: number) => void;
 }
 
-/** A drag is a swipe if it passes `activation` horizontally first; otherwise the list scrolls. */
 const SWIPE_DISTANCE = { activation: 16, completion: 48 };
 
 function listStats({ sessionCount, totalLoad, averageRpe, averageReadiness }: WeeklyRecap): Stat[] {
@@ -59,15 +59,13 @@ export function WeeklyRecapCard({
   const showPreviousWeek = hasPreviousWeek ? () => selectWeek(weekOffset - 1) : undefined;
   const showNextWeek = weekOffset < 0 ? () => selectWeek(weekOffset + 1) : undefined;
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE.activation, SWIPE_DISTANCE.activation])
-    .failOffsetY([-SWIPE_DISTANCE.activation, SWIPE_DISTANCE.activation])
-    .onEnd(({ translationX }, isCompleted) => {
+  const swipe = createHorizontalPan(SWIPE_DISTANCE.activation).onEnd(
+    ({ translationX }, isCompleted) => {
       if (!isCompleted || Math.abs(translationX) < SWIPE_DISTANCE.completion) return;
       if (translationX > 0) showPreviousWeek?.();
       else showNextWeek?.();
-    });
+    },
+  );
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -1,7 +1,11 @@
-import { ESTIMATED_RPE, KCAL_PER_LOAD_UNIT } from '@/domain/training/sessionLoad';
+import {
+  ESTIMATED_RPE,
+  getSessionInterval,
+  KCAL_PER_LOAD_UNIT,
+} from '@/domain/training/sessionLoad';
 import type { Session } from '@/models/session';
 import { formatDate, formatNumber, formatTime } from '@/utils/format';
-import { getUtcOffsetMin, MINUTE_MS, toTimeOfDay } from '@/utils/time';
+import { getUtcOffsetMin, toTimeOfDay } from '@/utils/time';
 
 /** Returns, for example, "UTC+9" or "UTC−3:30". */
 function formatUtcOffset(utcOffsetMin: number): string {
@@ -12,12 +16,12 @@ function formatUtcOffset(utcOffsetMin: number): string {
 
 /** Returns the wall-clock times where the session took place, naming a zone that is not the phone's. */
 export function describeSessionTime(session: Session): string {
-  const { start, utcOffsetMin, durationMin } = session;
+  const { start, utcOffsetMin } = session;
   const startTime = formatTime(start, utcOffsetMin);
   const zone = utcOffsetMin === getUtcOffsetMin(start) ? '' : ` (${formatUtcOffset(utcOffsetMin)})`;
   if (session.isStartEstimated) return `Start estimated as ${startTime}${zone}`;
   if (session.isDurationEstimated) return `Started at ${startTime}${zone}`;
-  return `${startTime} – ${formatTime(start + durationMin * MINUTE_MS, utcOffsetMin)}${zone}`;
+  return `${startTime} – ${formatTime(getSessionInterval(session).end, utcOffsetMin)}${zone}`;
 }
 
 export function describeSessionDate({ localDate }: Session): string {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SettingsSection } from '@/components/settings/SettingsSection';
+import { ListSection } from '@/components/common/ListSection';
 import { ListRow, Text } from '@/components/ui';
 import { ADJUSTMENTS, SKIP_REASONS, type ImportSummary } from '@/models/import';
 import { formatNumber } from '@/utils/format';
@@ -30,7 +30,7 @@ function CountSection<Key extends string>({
   const usedKeys = keys.filter((key) => counts[key] > 0);
   if (usedKeys.length === 0) return null;
   return (
-    <SettingsSection title={title}>
+    <ListSection title={title}>
       {usedKeys.map((key) => (
         <ListRow
           key={key}
@@ -42,7 +42,7 @@ function CountSection<Key extends string>({
           }
         />
       ))}
-    </SettingsSection>
+    </ListSection>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ExercisePicker } from '@/components/exercises/ExercisePicker';
-import { SettingsSection } from '@/components/settings/SettingsSection';
 import { Button, IconButton, ListRow, Row, Stack, Text } from '@/components/ui';
 import { truncateText } from '@/domain/import/cells';
 import { suggestSearchQuery } from '@/domain/import/searchSuggestion';
@@ -66,7 +66,7 @@ export function UnmatchedExercises({
 
   return (
     <>
-      <SettingsSection
+      <ListSection
         title={formatCount(unmatchedExercises.length, 'unfamiliar exercise')}
         footnote="A matched exercise shares its muscles and records, in later imports too. You can edit a custom one at any time."
       >
@@ -78,7 +78,7 @@ export function UnmatchedExercises({
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
         )}
-      </SettingsSection>
+      </ListSection>
       {openName !== null && (
         <ExercisePicker
           isOpen

@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { FieldError, Row, Stack } from '@/components/ui';
 import { selectStart } from '@/domain/log/draftWorkouts';
+import type { MeasurementKey } from '@/domain/log/numericFields';
 import { useAppContext } from '@/hooks/useAppContext';
 import { formatRelativeDate, formatTime } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
@@ -10,10 +11,8 @@ import { ValueTile } from './ValueTile';
 import { EMPTY_VALUE, FIELD_LABELS, getFieldUnit } from './fieldLabels';
 import type { FormProps, SectionProps } from './formProps';
 
-type NumberKey = 'durationMin' | 'avgHr' | 'energyKcal';
-
 interface MeasurementTilesProps
-  extends SectionProps<NumberKey>, Pick<FormProps, 'errors' | 'activeField'> {
+  extends SectionProps<MeasurementKey>, Pick<FormProps, 'errors' | 'activeField'> {
   start: number;
 }
 
@@ -71,7 +70,7 @@ function NumberTile({
   activeField,
   activateField,
   ...values
-}: MeasurementTilesProps & { fieldKey: NumberKey }): ReactElement {
+}: MeasurementTilesProps & { fieldKey: MeasurementKey }): ReactElement {
   const text = values[fieldKey];
   return (
     <ValueTile

@@ -1,17 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MuscleRoleChip, MuscleRolePicker } from '@/components/common/MusclePicker';
-import {
-  Button,
-  Card,
-  CardHeader,
-  Chip,
-  ChipGroup,
-  FieldError,
-  Sheet,
-  Text,
-} from '@/components/ui';
+import { MuscleRoleChip } from '@/components/common/MusclePicker';
+import { MuscleRoleSheet } from '@/components/common/MuscleRoleSheet';
+import { Card, CardHeader, Chip, ChipGroup, FieldError, Text } from '@/components/ui';
 import { setDraftValues } from '@/domain/log/draftChanges';
 import { listMuscles, type MuscleRoles } from '@/models/muscle';
 import { colors } from '@/theme/tokens';
@@ -61,14 +53,12 @@ export const MusclesCard = memo(function MusclesCard({
         </ChipGroup>
         <FieldError message={error} />
       </Card>
-      <Sheet
-        title="Muscles"
+      <MuscleRoleSheet
         isOpen={isPickerOpen}
+        value={roles}
+        onChange={changeRoles}
         onClose={() => setIsPickerOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsPickerOpen(false)} />}
-      >
-        <MuscleRolePicker value={roles} onChange={changeRoles} />
-      </Sheet>
+      />
     </FieldAnchor>
   );
 });

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
+import { ActivityTypeChips } from '@/components/common/ActivityTypeChips';
 import { Screen } from '@/components/ui';
 import {
   calculateDraftLoad,
@@ -19,7 +20,6 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { spacing } from '@/theme/tokens';
 import { toLocalDate } from '@/utils/time';
 
-import { ActivityTypeChips } from './ActivityTypeChips';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftBanner } from './DraftBanner';
 import { AnchorContext, useFieldScroll } from './FieldAnchor';

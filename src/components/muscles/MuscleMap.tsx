@@ -36,7 +36,7 @@ export function MuscleMap({ overview, scrollToBody }: MuscleMapProps): ReactElem
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
   const [rotation] = useState(() => new BodyRotation(isMotionReduced));
-  const [mode, setMode] = useState<'recovery' | 'balance'>('recovery');
+  const [mode, setMode] = useState<(typeof MODE_OPTIONS)[number]['value']>('recovery');
   const [chosenPreviewHours, setChosenPreviewHours] = useState(0);
   const [selectedMuscle, setSelectedMuscle] = useState<Muscle | null>(null);
   const [bodyError, setBodyError] = useState<string | null>(null);

@@ -1,10 +1,10 @@
+import { getRecoveryTone } from '@/components/common/recoveryTone';
 import type { MuscleBalance } from '@/domain/muscles/balance';
-import { FAMILIARITY_DAYS, getRecoveryStatus } from '@/domain/muscles/fatigue';
+import { FAMILIARITY_DAYS } from '@/domain/muscles/fatigue';
 import { MUSCLES, type Muscle, type MuscleStates } from '@/models/muscle';
 import type { MuscleOverview } from '@/services/muscles';
 import { muscleColors, type MuscleColorName } from '@/theme/bodyColors';
 import type { ColorName } from '@/theme/tokens';
-import { RECOVERY_TONES } from '@/theme/tones';
 import { findMaxBy, mapToRecord } from '@/utils/collections';
 import { formatCount } from '@/utils/format';
 
@@ -66,7 +66,7 @@ export function summarizeRecovery(
           : describeTimeUntilReady(readyAt, now);
       return {
         value: `${recoveryPct}%`,
-        valueColor: RECOVERY_TONES[getRecoveryStatus(recoveryPct)],
+        valueColor: getRecoveryTone(recoveryPct),
         detail: flaggedMuscles.includes(muscle) ? MUSCLE_COLOR_LABELS.flagged : readyText,
       };
     },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button, ListCard, ListRow, showToast, type IconName } from '@/components/ui';
+import { HEALTH_KIND_ICONS } from '@/components/common/healthIcons';
+import { Button, ListCard, ListRow, showToast } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAppContext } from '@/hooks/useAppContext';
 import { HEALTH_KIND_LABELS, HEALTH_KINDS, type HealthKind } from '@/models/health';
@@ -8,13 +9,13 @@ import { requestHealthAccess } from '@/stores/syncStore';
 
 import { OnboardingStep, type StepNavigation } from './OnboardingStep';
 
-const REASONS: Record<HealthKind, { icon: IconName; reason: string }> = {
-  hrv: { icon: 'heart-pulse', reason: 'The strongest input to your readiness' },
-  sleep: { icon: 'weather-night', reason: 'Credits a full night and flags a short one' },
-  rhr: { icon: 'heart-outline', reason: 'Rises when you’re run down' },
-  workout: { icon: 'run', reason: 'Counts runs and rides without typing' },
-  hr: { icon: 'pulse', reason: 'Measures how hard each workout was' },
-  energy: { icon: 'fire', reason: 'Stands in when a workout has no heart rate' },
+const REASONS: Record<HealthKind, string> = {
+  hrv: 'The strongest input to your readiness',
+  sleep: 'Credits a full night and flags a short one',
+  rhr: 'Rises when you’re run down',
+  workout: 'Counts runs and rides without typing',
+  hr: 'Measures how hard each workout was',
+  energy: 'Stands in when a workout has no heart rate',
 };
 
 export function HealthStep({
@@ -49,9 +50,9 @@ export function HealthStep({
         {HEALTH_KINDS.map((kind) => (
           <ListRow
             key={kind}
-            icon={REASONS[kind].icon}
+            icon={HEALTH_KIND_ICONS[kind]}
             title={HEALTH_KIND_LABELS[kind]}
-            subtitle={REASONS[kind].reason}
+            subtitle={REASONS[kind]}
           />
         ))}
       </ListCard>

@@ -8,10 +8,9 @@ import type { ExerciseDetail, RecordSet } from '@/models/records';
 import type { LocalDate } from '@/models/time';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { capitalizeText, formatRelativeDate } from '@/utils/format';
-import { formatE1rmGain, formatE1rmValue } from '@/utils/formatSets';
+import { formatE1rmGain, formatE1rmValue, formatSingleSet } from '@/utils/formatSets';
 
 import { RECORD_LABELS } from './RecordBadge';
-import { formatSingleSet } from './recordText';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 20;

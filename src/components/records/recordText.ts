@@ -1,7 +1,7 @@
-import type { DatedSet, ExerciseBest, RecordMetric } from '@/models/records';
+import type { ExerciseBest, RecordMetric } from '@/models/records';
 import type { WeightUnit } from '@/models/settings';
 import { formatCount, formatNumber, formatWeight } from '@/utils/format';
-import { formatE1rmValue, formatSet } from '@/utils/formatSets';
+import { formatE1rmValue, formatSingleSet } from '@/utils/formatSets';
 import { fromKilograms, WEIGHT_FRACTION_DIGITS } from '@/utils/units';
 
 export const METRIC_LABELS: Record<RecordMetric, string> = {
@@ -24,11 +24,6 @@ export function formatMetric(metric: RecordMetric, value: number, unit: WeightUn
 
 export function getBestValue({ metric, topSet }: ExerciseBest): number {
   return { e1rm: topSet.e1rm ?? 0, reps: topSet.reps, weight: topSet.weightKg }[metric];
-}
-
-/** Formats a single set, whatever its `setCount`. */
-export function formatSingleSet({ weightKg, reps }: DatedSet, unit: WeightUnit): string {
-  return formatSet({ weightKg, reps }, unit);
 }
 
 /** Describes what the best's figure leaves out: the set, its assistance, or its repetitions. */

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ListRow, Text } from '@/components/ui';
 import { useAppContext } from '@/hooks/useAppContext';
-
-import { SettingsSection } from './SettingsSection';
 
 export function AboutSection(): ReactElement {
   const navigation = useNavigation();
   const { appVersion } = useAppContext();
   return (
-    <SettingsSection title="About">
+    <ListSection title="About">
       <ListRow
         icon="shield-lock-outline"
         title="Privacy"
@@ -18,6 +17,6 @@ export function AboutSection(): ReactElement {
         onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow icon="information-outline" title="Version" trailing={<Text>{appVersion}</Text>} />
-    </SettingsSection>
+    </ListSection>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ProgressDialog } from '@/components/data/ProgressDialog';
 import { RestoreDialogs } from '@/components/data/RestoreDialogs';
 import { describeLastBackup } from '@/components/data/backupLabels';
@@ -10,8 +11,6 @@ import { useBackupCreation } from '@/hooks/useBackupCreation';
 import { useBackupRestore } from '@/hooks/useBackupRestore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
-import { SettingsSection } from './SettingsSection';
-
 export function BackupSection(): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
@@ -20,7 +19,7 @@ export function BackupSection(): ReactElement {
   const restore = useBackupRestore();
   return (
     <>
-      <SettingsSection
+      <ListSection
         title="Your data"
         footnote="Your phone’s own cloud backup leaves Tonus out. A backup file holds everything, health readings included, and isn’t encrypted, so keep it somewhere private."
       >
@@ -42,7 +41,7 @@ export function BackupSection(): ReactElement {
           subtitle="From Strong, Hevy or FitNotes"
           onPress={() => navigation.navigate('Import')}
         />
-      </SettingsSection>
+      </ListSection>
       <ProgressDialog progress={backup.progress} />
       <RestoreDialogs restore={restore} />
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ProgressDialog } from '@/components/data/ProgressDialog';
 import { Icon, ListRow, Toggle } from '@/components/ui';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -8,7 +9,6 @@ import { createCsvExport } from '@/services/export/exportCsv';
 import { createJsonExport } from '@/services/export/exportJson';
 import { useSettingsStore } from '@/stores/settingsStore';
 
-import { SettingsSection } from './SettingsSection';
 import { useSettingsUpdate } from './useSettingsUpdate';
 
 const FOOTNOTES = {
@@ -35,7 +35,7 @@ export function ExportSection(): ReactElement {
   const shareIcon = <Icon name="export-variant" />;
   return (
     <>
-      <SettingsSection
+      <ListSection
         title="Export"
         footnote={includesBiometrics ? FOOTNOTES.withBiometrics : FOOTNOTES.withoutBiometrics}
       >
@@ -66,7 +66,7 @@ export function ExportSection(): ReactElement {
             />
           }
         />
-      </SettingsSection>
+      </ListSection>
       <ProgressDialog progress={csvExport.progress ?? jsonExport.progress} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ProgressDialog } from '@/components/data/ProgressDialog';
 import { ListRow } from '@/components/ui';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
@@ -8,7 +9,6 @@ import type { HealthStatus } from '@/models/healthSync';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { BirthYearRow } from './BirthYearRow';
-import { SettingsSection } from './SettingsSection';
 import { TimeRow } from './TimeRow';
 import { useProfileUpdate } from './useProfileUpdate';
 
@@ -28,7 +28,7 @@ export function RecoverySection(): ReactElement {
   const { changeSleepSchedule, changeBirthYear, progress } = useProfileUpdate();
   return (
     <>
-      <SettingsSection
+      <ListSection
         title="Recovery"
         footnote="Your usual times shape the forecast. Birth year is optional: it estimates your maximum heart rate for cardio load."
       >
@@ -52,7 +52,7 @@ export function RecoverySection(): ReactElement {
           onChange={(time) => changeSleepSchedule({ wakeTime, sleepTime: time })}
         />
         <BirthYearRow value={birthYear} onChange={changeBirthYear} />
-      </SettingsSection>
+      </ListSection>
       <ProgressDialog progress={progress} />
     </>
   );

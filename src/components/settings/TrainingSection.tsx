@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { ListRow, SelectRow, type Option } from '@/components/ui';
 import { useScreenData } from '@/hooks/useScreenData';
 import type { WeightUnit } from '@/models/settings';
@@ -9,7 +10,6 @@ import { loadSplit } from '@/services/split';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { formatCount } from '@/utils/format';
 
-import { SettingsSection } from './SettingsSection';
 import { useSettingsUpdate } from './useSettingsUpdate';
 
 const UNIT_OPTIONS: readonly Option<WeightUnit>[] = [
@@ -31,7 +31,7 @@ export function TrainingSection(): ReactElement {
   const saveSettings = useSettingsUpdate();
   const split = useScreenData(loadSplit);
   return (
-    <SettingsSection title="Training">
+    <ListSection title="Training">
       <ListRow
         icon="calendar-sync-outline"
         title="Training split"
@@ -50,6 +50,6 @@ export function TrainingSection(): ReactElement {
         value={units}
         onChange={(unit) => saveSettings({ units: unit })}
       />
-    </SettingsSection>
+    </ListSection>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Card, CardHeader, ListCard, ListRow } from '@/components/ui';
+import { formatMuscleList } from '@/domain/coaching/phrases';
 import type { CheckIn } from '@/models/checkIn';
-import { MUSCLE_LABELS } from '@/models/muscle';
 import type { ReadinessDay } from '@/models/readiness';
-import { formatList } from '@/utils/format';
 
 import { CheckInForm } from './CheckInForm';
 
@@ -12,10 +11,7 @@ function summarizeCheckIn({ feel, soreness, stress, isSick, flaggedMuscles }: Ch
   const lines = [
     `Feel ${feel} · soreness ${soreness} · stress ${stress}${isSick ? ' · sick' : ''}`,
   ];
-  if (flaggedMuscles.length > 0)
-    lines.push(
-      `Sore: ${formatList(flaggedMuscles.map((muscle) => MUSCLE_LABELS[muscle].toLowerCase()))}`,
-    );
+  if (flaggedMuscles.length > 0) lines.push(`Sore: ${formatMuscleList(flaggedMuscles)}`);
   return lines.join('\n');
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getRecoveryTone } from '@/components/common/recoveryTone';
 import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
 import {
   decideToday,
@@ -10,12 +11,10 @@ import {
   type Decision,
 } from '@/domain/coaching/decision';
 import { getWakingDay } from '@/domain/coaching/wakingDay';
-import { getRecoveryStatus } from '@/domain/muscles/fatigue';
 import { useSleepSchedule } from '@/hooks/useSleepSchedule';
 import { MUSCLE_LABELS } from '@/models/muscle';
 import type { TodaySnapshot } from '@/models/today';
 import { sizes, spacing } from '@/theme/tokens';
-import { RECOVERY_TONES } from '@/theme/tones';
 import { capitalizeText } from '@/utils/format';
 
 import { DayChoiceSheet } from './DayChoiceSheet';
@@ -57,10 +56,7 @@ function LimitingMuscle({ snapshot }: { snapshot: TodaySnapshot }): ReactElement
       style={styles.limitingMuscle}
     >
       <Text variant="detail">{flaggedMuscle ? 'Sore or injured' : 'Limiting muscle'}</Text>
-      <Text
-        variant="label"
-        color={flaggedMuscle ? 'amber' : RECOVERY_TONES[getRecoveryStatus(recoveryPct)]}
-      >
+      <Text variant="label" color={flaggedMuscle ? 'amber' : getRecoveryTone(recoveryPct)}>
         {MUSCLE_LABELS[muscle]}
         {!flaggedMuscle && ` ${recoveryPct}%`}
       </Text>

@@ -1,3 +1,4 @@
+import { HEALTH_KIND_ICONS } from '@/components/common/healthIcons';
 import type { IconName } from '@/components/ui';
 import type { ArticleId } from '@/models/article';
 import type { ComponentKey } from '@/models/readiness';
@@ -14,9 +15,9 @@ export const CONTRIBUTORS: Record<
   ComponentKey,
   { label: string; icon: IconName; articleId: ArticleId }
 > = {
-  hrv: { label: 'HRV', icon: 'heart-pulse', articleId: 'hrv' },
-  rhr: { label: 'Resting heart rate', icon: 'heart-outline', articleId: 'rhr' },
-  sleep: { label: 'Sleep', icon: 'weather-night', articleId: 'sleep' },
+  hrv: { label: 'HRV', icon: HEALTH_KIND_ICONS.hrv, articleId: 'hrv' },
+  rhr: { label: 'Resting heart rate', icon: HEALTH_KIND_ICONS.rhr, articleId: 'rhr' },
+  sleep: { label: 'Sleep', icon: HEALTH_KIND_ICONS.sleep, articleId: 'sleep' },
   load: { label: 'Training load', icon: 'weight-lifter', articleId: 'acwr' },
   modifiers: { label: 'Check-in', icon: 'emoticon-happy-outline', articleId: 'score' },
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SESSION_LIMITS } from '@/models/session';
 import { addAlpha, colors, FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
@@ -10,6 +10,7 @@ import { CardHeader } from './Card';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { createAdjustableProps } from './adjustableProps';
 import { playSelectionHaptic } from './haptics';
 import { useIsCompact } from './useIsCompact';
 
@@ -34,7 +35,7 @@ const DESCRIPTIONS = [
   'Near limit',
   'All out',
 ];
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 const { min: MIN_RPE, max: MAX_RPE } = SESSION_LIMITS.rpe;
 
 /** The RPE row with its heading. Screen readers get one adjustable control, not ten buttons. */
@@ -47,9 +48,8 @@ export function EffortScale({ value, onChange, onClear }: EffortScaleProps): Rea
     onChange(rpe);
   }
 
-  function handleAdjust({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectRpe(clampNumber((value ?? 0) + step, MIN_RPE, MAX_RPE));
+  function stepRpe(direction: 1 | -1): void {
+    selectRpe(clampNumber((value ?? 0) + direction, MIN_RPE, MAX_RPE));
   }
 
   return (
@@ -72,15 +72,13 @@ export function EffortScale({ value, onChange, onClear }: EffortScaleProps): Rea
         </Row>
       </CardHeader>
       <Row
-        accessible
-        accessibilityRole="adjustable"
+        {...createAdjustableProps(stepRpe)}
         aria-label={LABEL}
         aria-valuemin={MIN_RPE}
         aria-valuemax={MAX_RPE}
         aria-valuenow={value ?? undefined}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAdjust}
+
         gap="xs"
         isWrapping={isCompact}
       >

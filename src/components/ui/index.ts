@@ -1,4 +1,5 @@
 export { AccentGradient } from './AccentGradient';
+export { createAdjustableProps } from './adjustableProps';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
@@ -10,6 +11,7 @@ export { Dialog } from './Dialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Figure } from './Figure';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
+export { createHorizontalPan } from './horizontalPan';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Keypad } from './Keypad';
 export { ListRow, listRowStyles } from './ListRow';

@@ -36,7 +36,7 @@ export interface NextDayOutlook {
   /** The next day's usual start or, without a routine, this time tomorrow. */
   plannedAt: number;
   /** The muscle that is ready last, if it is not ready by `plannedAt`. */
-  blocker: { state: MuscleState; readyAt: number } | null;
+  unreadyMuscle: { state: MuscleState; readyAt: number } | null;
 }
 
 export interface Simulation {
@@ -82,9 +82,9 @@ function projectNextDay(
     day.muscles.map((muscle) => states[muscle]),
     ({ readyAt }) => readyAt ?? -Infinity,
   );
-  const blocker =
+  const unreadyMuscle =
     state?.readyAt && state.readyAt > plannedAt ? { state, readyAt: state.readyAt } : null;
-  return { day, plannedAt, blocker };
+  return { day, plannedAt, unreadyMuscle };
 }
 
 /** Projects a session that starts now. It changes nothing in `snapshot`. */

@@ -10,6 +10,8 @@ import type { FormSections } from './formSections';
 
 export const SET_KEYS = ['weight', 'reps', 'setCount'] as const;
 
+export type MeasurementKey = 'durationMin' | 'avgHr' | 'energyKcal';
+
 export interface SetField {
   key: (typeof SET_KEYS)[number];
   exerciseIndex: number;
@@ -17,7 +19,7 @@ export interface SetField {
 }
 
 /** Identifies a value that the keypad edits. */
-export type NumericField = SetField | { key: 'durationMin' | 'avgHr' | 'energyKcal' };
+export type NumericField = SetField | { key: MeasurementKey };
 
 /** One pair of the smallest common plates. */
 const WEIGHT_STEPS: Record<WeightUnit, number> = { kg: 2.5, lb: 5 };

@@ -11,7 +11,7 @@ import type { SessionOption, UsualExercise } from '@/models/coaching';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { findMaxBy } from '@/utils/collections';
 import { formatDuration } from '@/utils/format';
-import { formatSet } from '@/utils/formatSets';
+import { formatSingleSet } from '@/utils/formatSets';
 
 import { MuscleBadges } from './MuscleBadges';
 
@@ -25,7 +25,7 @@ function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement
       </Text>
       {topSet && (
         <Text variant="detail" isTabular>
-          {formatSet({ weightKg: topSet.weightKg, reps: topSet.reps }, units)}
+          {formatSingleSet(topSet, units)}
         </Text>
       )}
     </Row>

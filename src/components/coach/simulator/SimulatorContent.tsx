@@ -7,7 +7,8 @@ import { useSleepSchedule } from '@/hooks/useSleepSchedule';
 import type { SimulatedSession } from '@/models/coaching';
 import type { TodaySnapshot } from '@/models/today';
 
-import { MuscleOutlookCard, NextDayCard } from './RecoveryOutlook';
+import { MuscleOutlookCard } from './MuscleOutlookCard';
+import { NextDayCard } from './NextDayCard';
 import { SimulatorInputs } from './SimulatorInputs';
 import { TomorrowCard } from './TomorrowCard';
 

@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { MuscleRolePicker } from '@/components/common/MusclePicker';
-import { ActivityTypeChips } from '@/components/log/ActivityTypeChips';
+import { ActivityTypeChips } from '@/components/common/ActivityTypeChips';
+import { MuscleRoleSheet } from '@/components/common/MuscleRoleSheet';
 import {
-  Button,
   Card,
   Chip,
   ChipGroup,
   Icon,
   Row,
-  Sheet,
   Stack,
   Stepper,
   Text,
@@ -48,17 +46,12 @@ function MuscleChoice({ snapshot, input, onChange }: SimulatorInputsProps): Reac
         />
       ))}
       <Chip label="Edit muscles" onPress={() => setIsPickerOpen(true)} />
-      <Sheet
-        title="Muscles"
+      <MuscleRoleSheet
         isOpen={isPickerOpen}
+        value={input.muscles}
+        onChange={(muscles) => onChange(selectMuscles(input, muscles, snapshot.splitDays))}
         onClose={() => setIsPickerOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsPickerOpen(false)} />}
-      >
-        <MuscleRolePicker
-          value={input.muscles}
-          onChange={(muscles) => onChange(selectMuscles(input, muscles, snapshot.splitDays))}
-        />
-      </Sheet>
+      />
     </ChipGroup>
   );
 }

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RecordBadge } from '@/components/records/RecordBadge';
-import { formatSingleSet } from '@/components/records/recordText';
 import { Card, Figure, Row, Stack, Text } from '@/components/ui';
 import type { RecordSet } from '@/models/records';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { addAlpha, colors } from '@/theme/tokens';
-import { formatE1rmGain, formatE1rmValue } from '@/utils/formatSets';
+import { formatE1rmGain, formatE1rmValue, formatSingleSet } from '@/utils/formatSets';
 
 export function NewRecordCard({ name, record }: { name: string; record: RecordSet }): ReactElement {
   const units = useSettingsStore((settings) => settings.units);

@@ -1,11 +1,12 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { createHorizontalPan } from '@/components/ui';
+
 import type { BodyRotation } from './bodyRotation';
 import type { ViewPoint } from './bodyTypes';
 
 /** A drag of 250 points turns the body from front to back. */
 const RADIANS_PER_POINT = Math.PI / 250;
-/** A drag rotates if it passes this distance horizontally first, and otherwise scrolls the page. */
 const DRAG_THRESHOLD = 8;
 
 /** The callbacks run on the JS thread, because three renders there. */
@@ -13,10 +14,7 @@ export function useBodyGesture(
   rotation: BodyRotation,
   onTap: (point: ViewPoint) => void,
 ): ComposedGesture {
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+  const pan = createHorizontalPan(DRAG_THRESHOLD)
     .onChange(({ changeX }) => rotation.rotateBy(changeX * RADIANS_PER_POINT))
     .onEnd(({ velocityX }) => rotation.startInertia(velocityX * RADIANS_PER_POINT));
   const tap = Gesture.Tap()

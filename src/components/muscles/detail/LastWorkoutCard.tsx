@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { getRecoveryTone } from '@/components/common/recoveryTone';
 import { Badge, Card, CardHeader, Icon, Row, Text } from '@/components/ui';
-import { getRecoveryStatus } from '@/domain/muscles/fatigue';
 import type { SessionImpact } from '@/domain/muscles/recoveryCurve';
 import type { Session } from '@/models/session';
-import { RECOVERY_TONES } from '@/theme/tones';
 import { formatNumber } from '@/utils/format';
 
 function RecoveryFigure({ recoveryPct }: { recoveryPct: number }): ReactElement {
   return (
-    <Text variant="figure" color={RECOVERY_TONES[getRecoveryStatus(recoveryPct)]}>
+    <Text variant="figure" color={getRecoveryTone(recoveryPct)}>
       {recoveryPct}%
     </Text>
   );

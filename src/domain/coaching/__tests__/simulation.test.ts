@@ -69,7 +69,7 @@ test('mobility projects no muscle fatigue', () => {
 test('the day after the simulated one is ready if it shares no muscle', () => {
   expect(simulateSession(buildSnapshot(), SCHEDULE, LEG_SESSION).nextDay).toMatchObject({
     day: { name: 'Push' },
-    blocker: null,
+    unreadyMuscle: null,
   });
 });
 
@@ -79,7 +79,7 @@ test('the next day is blocked by a muscle that the session fatigues', () => {
     muscles: { triceps: 'primary' },
   });
 
-  expect(nextDay?.blocker?.state.muscle).toBe('triceps');
+  expect(nextDay?.unreadyMuscle?.state.muscle).toBe('triceps');
 });
 
 test('the next day starts tomorrow when the usual start precedes wake time', () => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { MuscleRecoveryRow } from '@/components/common/MuscleBarRow';
-import { Card, CardHeader, ListCard, ListRow, Text } from '@/components/ui';
-import { formatDayPart, formatMuscleName } from '@/domain/coaching/phrases';
-import type { NextDayOutlook, Simulation } from '@/domain/coaching/simulation';
+import { Card, CardHeader, Text } from '@/components/ui';
+import { formatDayPart } from '@/domain/coaching/phrases';
+import type { Simulation } from '@/domain/coaching/simulation';
 import { ACTIVITY_LABELS, isRestorativeType, type ActivityType } from '@/models/activity';
-import { capitalizeText, formatRelativeDateTime } from '@/utils/format';
+import { capitalizeText } from '@/utils/format';
 import { HOUR_MS } from '@/utils/time';
 
 function describeRecoveryTime(readyAt: number | null, endsAt: number, now: number): string {
@@ -50,34 +50,5 @@ export function MuscleOutlookCard({
       ))}
       <Text variant="detail">As of the end of a session that starts now.</Text>
     </Card>
-  );
-}
-
-export function NextDayCard({
-  outlook: { day, plannedAt, blocker },
-  now,
-}: {
-  outlook: NextDayOutlook;
-  now: number;
-}): ReactElement {
-  const plannedTime = formatDayPart(plannedAt, now);
-  return (
-    <ListCard>
-      {blocker ? (
-        <ListRow
-          icon="calendar-clock"
-          tone="amber"
-          title={`${capitalizeText(day.name)} would have to wait`}
-          subtitle={`It’s next in your split, but your ${formatMuscleName(blocker.state.muscle)} wouldn’t be ready until ${formatRelativeDateTime(blocker.readyAt, now)}.`}
-        />
-      ) : (
-        <ListRow
-          icon="calendar-check"
-          tone="green"
-          title={`${capitalizeText(day.name)} would be ready`}
-          subtitle={`It’s next in your split, and you could train it ${plannedTime}.`}
-        />
-      )}
-    </ListCard>
   );
 }
