@@ -1,13 +1,12 @@
+import { MAX_TREND_DAYS } from '@/models/trend';
 import type { ServiceContext } from '@/services/context';
 import { readReadinessDays } from '@/services/readinessDays';
 import { getTrailingRange, toLocalDate } from '@/utils/time';
 
-const REPORT_DAY_COUNT = 180;
-
 export async function reportDays(context: ServiceContext): Promise<object[]> {
   const today = toLocalDate(context.getNow());
   const days = await context.database.read((sql) =>
-    readReadinessDays(sql, getTrailingRange(today, REPORT_DAY_COUNT), today),
+    readReadinessDays(sql, getTrailingRange(today, MAX_TREND_DAYS), today),
   );
   return days.map(({ date, hrv, sleep, rhr, load, readiness }) => ({
     date,

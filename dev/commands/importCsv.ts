@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { DATE_ORDERS, type ImportAnswers } from '@/models/import';
+import { weightUnitSchema } from '@/models/settings';
 import { UserError } from '@/models/userError';
 import type { PickedFile } from '@/platform/fileAccess';
 import { findMissingAnswer, saveImport } from '@/services/import/importCsv';
@@ -18,7 +19,7 @@ const USAGE = `Usage: npm run import-csv -- FILE [${ANSWER_OPTIONS.unit}] [${ANS
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.strictObject({
-    unit: z.enum(['kg', 'lb']).optional(),
+    unit: weightUnitSchema.optional(),
     'date-order': z.enum(DATE_ORDERS).optional(),
   }),
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { activityTypeSchema } from '@/models/activity';
 import { NEUTRAL_CHECK_IN } from '@/models/checkIn';
 import {
+  hrvMetricSchema,
   SIGNAL_KINDS,
   sleepStageSchema,
   type SourceSample,
@@ -38,7 +39,7 @@ const samplesSchema = z
       end: timestampSchema.optional(),
       value: optionalNumberSchema,
       sleepStage: sleepStageSchema.default('asleep'),
-      hrvMetric: z.enum(['sdnn', 'rmssd']).default('rmssd'),
+      hrvMetric: hrvMetricSchema.default('rmssd'),
       source: sourceSchema,
     }),
   )

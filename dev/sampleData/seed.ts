@@ -13,6 +13,8 @@ import { listSampleDays } from './calendar';
 import { generateCheckIns } from './health';
 import { generateSessions } from './training';
 
+export const AUTHORIZED_SETTINGS: Settings = { ...DEFAULT_SETTINGS, healthAuthorized: true };
+
 /** Stores what finishing onboarding with the default split stores, and returns that split. */
 export async function seedOnboarding(
   context: ServiceContext,
@@ -21,9 +23,8 @@ export async function seedOnboarding(
   const splitDays = createPresetDays(context, DEFAULT_SPLIT_PRESET);
   await saveSplit(context, splitDays);
   await storedSettings.save(context.storage, {
-    ...DEFAULT_SETTINGS,
+    ...AUTHORIZED_SETTINGS,
     isOnboarded: true,
-    healthAuthorized: true,
     ...settings,
   });
   return splitDays;

@@ -3,18 +3,16 @@ import { HEALTH_WORKOUTS_TABLE } from '@/database/healthWorkoutRepository';
 import { SAMPLES_TABLE } from '@/database/sampleRepository';
 import { SESSIONS_TABLE } from '@/database/sessionRepository';
 import { selectRows } from '@/database/table';
-import type { SourceWorkout } from '@/models/health';
+import type { DailySignals, SourceSample, SourceWorkout } from '@/models/health';
 import type { SyncRecord } from '@/models/healthSync';
 import type { Session } from '@/models/session';
-import { DEFAULT_SETTINGS } from '@/models/settings';
 import { syncHealth } from '@/services/healthSync/syncHealth';
 import { MINUTE_MS } from '@/utils/time';
 import type { FakeHealthSource } from '@dev/fakes/fakeHealthSource';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { AUTHORIZED_SETTINGS } from '@dev/sampleData/seed';
 
 import { parseLocalTime } from './builders';
-
-export const AUTHORIZED_SETTINGS = { ...DEFAULT_SETTINGS, healthAuthorized: true };
 
 /** Applies `changes` to the fake health store, then syncs. */
 export function syncStoreState(
@@ -35,13 +33,26 @@ export function loadSyncedRows(context: NodeContext) {
   }));
 }
 
+export async function loadSessionRows(context: NodeContext): Promise<Session[]> {
+  return (await loadSyncedRows(context)).sessions;
+}
+
 /** Syncs from a store that holds `workouts`, and returns every session. */
 export async function syncWorkouts(
   context: NodeContext,
   ...workouts: SourceWorkout[]
 ): Promise<Session[]> {
   await syncStoreState(context, { workouts });
-  return (await loadSyncedRows(context)).sessions;
+  return loadSessionRows(context);
+}
+
+/** Syncs from a store that holds `samples`, and returns the daily signals. */
+export async function syncSamples(
+  context: NodeContext,
+  ...samples: SourceSample[]
+): Promise<DailySignals[]> {
+  await syncStoreState(context, { samples });
+  return (await loadSyncedRows(context)).signals;
 }
 
 /** By default a run without heart rate, energy or zone. */

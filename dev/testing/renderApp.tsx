@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 
 import { App } from '@/App';
@@ -49,6 +49,13 @@ export async function renderApp(
   await flushEffects();
 }
 
+/** Renders the app on a new context seeded with `fixtureName`, and returns that context. */
+export async function renderFixture(fixtureName: FixtureName): Promise<NodeContext> {
+  const context = await createFixtureContext(fixtureName);
+  await renderApp(context);
+  return context;
+}
+
 /** Lets pending promises settle; SQLite is synchronous here, so that includes every query. */
 export async function flushEffects(): Promise<void> {
   await act(() => new Promise<void>((resolve) => setImmediate(resolve)));
@@ -71,4 +78,10 @@ export async function selectOption(title: string, value: string): Promise<void> 
   fireEvent(screen.getAllByLabelText(title).at(-1)!, 'valueChange', value);
   if (Platform.OS === 'ios') await pressControl('Done');
   await flushEffects();
+}
+
+export function selectRpe(rpe: number): void {
+  fireEvent.press(
+    within(screen.getByRole('adjustable', { name: 'Session effort' })).getByText(`${rpe}`),
+  );
 }

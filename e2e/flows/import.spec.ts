@@ -1,5 +1,5 @@
 import { clickControl, expect, openApp, test } from '../support/app';
-import { pickImportFile } from '../support/importFile';
+import { pickImportFile } from '../support/files';
 
 const HEVY_LINES = [
   'title,start_time,end_time,exercise_title,set_type,weight_kg,reps,rpe',

@@ -1,5 +1,5 @@
 import { clickControl, openApp, test } from '../support/app';
-import { pickImportFile } from '../support/importFile';
+import { pickImportFile } from '../support/files';
 import { saveScreenshot } from '../support/screenshot';
 
 test('history, session detail and records', async ({ page }) => {

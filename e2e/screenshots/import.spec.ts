@@ -1,7 +1,7 @@
 import { addDays } from '@/utils/time';
 
 import { clickControl, openApp, test } from '../support/app';
-import { pickImportFile } from '../support/importFile';
+import { pickImportFile } from '../support/files';
 import { saveScreenshot } from '../support/screenshot';
 
 const HEADER = 'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds';

@@ -24,6 +24,8 @@ export const HEALTH_KIND_LABELS: Record<HealthKind, string> = {
 export const sleepStageSchema = z.enum(['inBed', 'awake', 'asleep', 'light', 'deep', 'rem']);
 export type SleepStage = z.infer<typeof sleepStageSchema>;
 
+export const hrvMetricSchema = z.enum(['sdnn', 'rmssd']);
+
 export const sampleSchema = z.object({
   /** Unique within its kind. */
   id: z.string().min(1),
@@ -35,7 +37,7 @@ export const sampleSchema = z.object({
   /** The bundle or package id of the writing app; its display name can contain the owner's name. */
   source: z.string(),
   sleepStage: sleepStageSchema.nullable(),
-  hrvMetric: z.enum(['sdnn', 'rmssd']).nullable(),
+  hrvMetric: hrvMetricSchema.nullable(),
   utcOffsetMin: utcOffsetSchema,
   /** The date of `end` for sleep, otherwise of `start`. Fixed at first write. */
   localDate: localDateSchema,

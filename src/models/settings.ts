@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema, timeOfDaySchema } from './time';
 
-const weightUnitSchema = z.enum(['kg', 'lb']);
+export const weightUnitSchema = z.enum(['kg', 'lb']);
 export type WeightUnit = z.infer<typeof weightUnitSchema>;
 
 // Every field has a default, so settings stored by an earlier release parse without a migration.

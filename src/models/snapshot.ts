@@ -40,3 +40,7 @@ export type TableRow<Key extends TableKey> = z.infer<(typeof ROW_SCHEMAS)[Key]>;
 export type Snapshot<Keys extends TableKey = TableKey> = { [Key in Keys]: TableRow<Key>[] };
 
 export type RowCounts = Record<TableKey, number>;
+
+export function hasRows(rowCounts: RowCounts): boolean {
+  return Object.values(rowCounts).some((rowCount) => rowCount > 0);
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui';
 import type { BackupRestore } from '@/hooks/useBackupRestore';
+import { hasRows } from '@/models/snapshot';
 import { formatDate, formatTime } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
 
@@ -29,7 +30,7 @@ export function RestoreDialogs({ restore }: { restore: BackupRestore }): ReactEl
 
   const { createdAt, summary } = step.backup;
   const origin = `Created ${formatDate(toLocalDate(createdAt), 'withYear')} at ${formatTime(createdAt)}.`;
-  const hasPhoneData = Object.values(step.phoneSummary.rowCounts).some((count) => count > 0);
+  const hasPhoneData = hasRows(step.phoneSummary.rowCounts);
   return (
     <ConfirmDialog
       isOpen

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { loadExerciseLibrary } from '@/services/exerciseLibrary';
@@ -8,12 +8,13 @@ import { hydrateStores } from '@/stores/hydrateStores';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
 import { buildTopSet, NOW, saveTestSession, TODAY } from '@dev/testing/builders';
-import { buildWorkout, loadSyncedRows } from '@dev/testing/healthSync';
+import { buildWorkout, loadSessionRows } from '@dev/testing/healthSync';
 import {
   createFixtureContext,
   flushEffects,
   pressControl,
   renderApp,
+  selectRpe,
 } from '@dev/testing/renderApp';
 
 let context: NodeContext;
@@ -32,21 +33,11 @@ async function pressControls(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await pressControl(name);
 }
 
-function selectRpe(rpe: number): void {
-  fireEvent.press(
-    within(screen.getByRole('adjustable', { name: 'Session effort' })).getByText(`${rpe}`),
-  );
-}
-
 /** Leaves the keypad open on the weight. */
 async function addBenchPress(): Promise<void> {
   await pressControl('Add exercise');
   fireEvent.changeText(await screen.findByLabelText('Search exercises'), 'barbell bench press');
   await pressControl('Bench press');
-}
-
-async function listSessions() {
-  return (await loadSyncedRows(context)).sessions;
 }
 
 describe('saving', () => {
@@ -108,7 +99,7 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: 'Bench press weight, 82,5 kg' })).toBeOnTheScreen();
 
     await pressControl('Save session');
-    const [session] = await listSessions();
+    const [session] = await loadSessionRows(context);
     expect((await loadSession(context, session!.id)).topSets).toMatchObject([{ weightKg: 82.5 }]);
   });
 
@@ -118,7 +109,7 @@ describe('saving', () => {
     fireEvent.press(button);
     fireEvent.press(button);
     await screen.findByText('Session saved');
-    expect(await listSessions()).toHaveLength(1);
+    expect(await loadSessionRows(context)).toHaveLength(1);
   });
 
   test('a failed write shows a toast and keeps the form', async () => {
@@ -142,7 +133,7 @@ describe('saving', () => {
     expect(screen.getByText('Start time can’t be in the future.')).toBeOnTheScreen();
     expect(screen.getByText(/^Duration must be/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Duration, 700 min' })).toBeOnTheScreen();
-    expect(await listSessions()).toEqual([]);
+    expect(await loadSessionRows(context)).toEqual([]);
   });
 
   test('an edit updates the session and its summary', async () => {
@@ -153,7 +144,7 @@ describe('saving', () => {
     await pressControl('Save changes');
 
     expect(await screen.findByLabelText(/^Session load 540/)).toBeOnTheScreen();
-    expect(await listSessions()).toHaveLength(1);
+    expect(await loadSessionRows(context)).toHaveLength(1);
   });
 });
 
@@ -185,13 +176,13 @@ describe('a workout that just ended', () => {
     await openForm();
     expect(screen.getByText('Strength training attached')).toBeOnTheScreen();
     await pressControl('Save session');
-    expect(await listSessions()).toMatchObject([{ name: 'Push', durationMin: 50 }]);
+    expect(await loadSessionRows(context)).toMatchObject([{ name: 'Push', durationMin: 50 }]);
   });
 
   test('stays a session of its own when detached', async () => {
     await openForm();
     await pressControls('Detach', 'Save session');
-    expect(await listSessions()).toHaveLength(2);
+    expect(await loadSessionRows(context)).toHaveLength(2);
   });
 });
 
@@ -225,7 +216,7 @@ describe('the draft', () => {
     expect(screen.getByText(/will be logged for yesterday/)).toBeOnTheScreen();
 
     await pressControl('Save session');
-    expect(await listSessions()).toMatchObject([{ localDate: TODAY }]);
+    expect(await loadSessionRows(context)).toMatchObject([{ localDate: TODAY }]);
   });
 
   test('is cleared by saving', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BodyCanvas } from '@/components/muscles/body/BodyCanvas';
 import { NEUTRAL_CHECK_IN } from '@/models/checkIn';
@@ -8,7 +8,13 @@ import { deleteSession } from '@/services/sessions/deleteSession';
 import { invalidateScreenData } from '@/stores/revisionStore';
 import { DAY_MS } from '@/utils/time';
 import { buildTopSet, NOW, saveTestSession, TODAY } from '@dev/testing/builders';
-import { createFixtureContext, pressControl, renderApp } from '@dev/testing/renderApp';
+import {
+  createFixtureContext,
+  pressControl,
+  renderApp,
+  renderFixture,
+  selectRpe,
+} from '@dev/testing/renderApp';
 
 const bodyCanvas = jest.mocked(BodyCanvas);
 
@@ -35,9 +41,7 @@ async function logChestAndTricepsSession(): Promise<void> {
     fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
   }
   await pressControl('Done');
-  fireEvent.press(
-    within(screen.getByRole('adjustable', { name: 'Session effort' })).getByText('8'),
-  );
+  selectRpe(8);
   await pressControl('Save session');
   await screen.findByLabelText(/^Session load 480/);
   await pressControl('Done');
@@ -56,7 +60,7 @@ afterEach(() => {
 });
 
 test('a logged strength session leaves its primary muscle less recovered than its supporting one', async () => {
-  await renderApp(await createFixtureContext('empty'));
+  await renderFixture('empty');
   await pressControl('Muscles', 'tab');
   await logChestAndTricepsSession();
   expect(getRow(/^Chest$/)).toHaveTextContent(/Ready Sat 16 Jan, 08:00.*20%/);
@@ -151,7 +155,7 @@ test('deleting the only session ends the preview', async () => {
 });
 
 test('with nothing logged the screen offers logging and import', async () => {
-  await renderApp(await createFixtureContext('empty'));
+  await renderFixture('empty');
   await pressControl('Muscles', 'tab');
   expect(getRow(/^Log one/)).toBeOnTheScreen();
   expect(getRow(/Bring your history/)).toBeOnTheScreen();

@@ -11,17 +11,12 @@ import {
   flushEffects,
   pressControl,
   renderApp,
+  renderFixture,
 } from '@dev/testing/renderApp';
 
 function getScore() {
   const ring = screen.getByRole('img', { name: /^Readiness \d+ out of 100/ });
   return Number(ring.props['aria-label'].split(' ')[1]);
-}
-
-async function renderFixture(fixtureName) {
-  const context = await createFixtureContext(fixtureName);
-  await renderApp(context);
-  return context;
 }
 
 describe('onboarding', () => {

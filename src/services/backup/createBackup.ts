@@ -7,7 +7,7 @@ import {
   MAX_BACKUP_MEGABYTES,
   type BackupPayload,
 } from '@/models/backup';
-import { TABLE_KEYS } from '@/models/snapshot';
+import { hasRows, TABLE_KEYS } from '@/models/snapshot';
 import { UserError } from '@/models/userError';
 import type { SharedFile } from '@/platform/fileAccess';
 import type { ServiceContext } from '@/services/context';
@@ -52,7 +52,7 @@ export async function createBackup(
   onProgress?: ProgressListener,
 ): Promise<SharedFile> {
   const payload = await loadPayload(context, onProgress);
-  if (Object.values(payload.rowCounts).every((rowCount) => rowCount === 0))
+  if (!hasRows(payload.rowCounts))
     throw new UserError('There’s nothing to back up yet. Log a session or check in first.');
 
   const text = await serializeBackup(context, payload);

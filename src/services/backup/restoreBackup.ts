@@ -1,6 +1,7 @@
 import { replaceAllRows } from '@/database/snapshotRepository';
 import { MAX_BACKUP_BYTES, type Backup } from '@/models/backup';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+import { hasRows } from '@/models/snapshot';
 import { UserError } from '@/models/userError';
 import type { PickedFile } from '@/platform/fileAccess';
 import type { ServiceContext } from '@/services/context';
@@ -23,8 +24,7 @@ export async function inspectBackup(
   const payload = await parseBackup(context, await file.readText());
   const snapshot = await decodeTables(payload, onProgress);
   const { createdAt, settings, rowCounts } = payload;
-  if (Object.values(rowCounts).every((rowCount) => rowCount === 0))
-    throw new UserError(REFUSALS.noRows);
+  if (!hasRows(rowCounts)) throw new UserError(REFUSALS.noRows);
 
   const latestSession = findMaxBy(snapshot.sessions, (session) => session.start);
   const summary = { rowCounts, latestSessionDate: latestSession?.localDate ?? null };

@@ -1,4 +1,3 @@
-import type { DailySignals, SourceSample } from '@/models/health';
 import { readReadinessDay } from '@/services/readinessDays';
 import { addDays, HOUR_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
@@ -9,7 +8,7 @@ import {
   createTestContext,
   TODAY,
 } from '@dev/testing/builders';
-import { loadSyncedRows, syncStoreState } from '@dev/testing/healthSync';
+import { syncSamples, syncStoreState } from '@dev/testing/healthSync';
 
 // Shapes of data that watches and phones really write. Workout faults are in the workout suites.
 
@@ -20,15 +19,11 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function syncSamples(...samples: SourceSample[]): Promise<DailySignals[]> {
-  await syncStoreState(context, { samples });
-  return (await loadSyncedRows(context)).signals;
-}
-
 describe('sleep', () => {
   it('recorded by two apps counts once, from the one with stages', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep(BEDTIME, `${TODAY}T05:20`, 'asleep', 'phone'),
         buildSleep(BEDTIME, `${TODAY}T05:00`, 'light', 'watch'),
       ),
@@ -38,6 +33,7 @@ describe('sleep', () => {
   it('recorded as a whole and as stages counts once', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep(BEDTIME, `${TODAY}T05:49`),
         buildSleep(BEDTIME, `${TODAY}T02:00`, 'deep'),
         buildSleep(`${TODAY}T02:00`, `${TODAY}T05:48`, 'rem'),
@@ -48,6 +44,7 @@ describe('sleep', () => {
   it('is a gap when only time in bed was recorded', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep(BEDTIME, `${TODAY}T07:00`, 'inBed', 'phone'),
         buildSleep(BEDTIME, `${TODAY}T06:30`, 'inBed', 'watch'),
       ),
@@ -56,12 +53,13 @@ describe('sleep', () => {
 
   it('written as six growing sessions is the longest of them', async () => {
     const sessions = [1, 2, 3, 4, 5, 6].map((hour) => buildSleep(BEDTIME, `${TODAY}T0${hour}:00`));
-    expect(await syncSamples(...sessions)).toMatchObject([{ sleepMin: 420 }]);
+    expect(await syncSamples(context, ...sessions)).toMatchObject([{ sleepMin: 420 }]);
   });
 
   it('split in two is joined, without the gap', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep('2027-01-13T20:30', `${TODAY}T01:01`),
         buildSleep(`${TODAY}T02:30`, `${TODAY}T07:37`),
       ),
@@ -71,6 +69,7 @@ describe('sleep', () => {
   it('excludes awake stages', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep(BEDTIME, `${TODAY}T07:00`),
         buildSleep(`${TODAY}T03:00`, `${TODAY}T03:40`, 'awake'),
       ),
@@ -80,6 +79,7 @@ describe('sleep', () => {
   it('excludes a nap', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep('2027-01-12T23:00', '2027-01-13T06:00'),
         buildSleep('2027-01-13T14:00', '2027-01-13T15:30'),
       ),
@@ -89,6 +89,7 @@ describe('sleep', () => {
   it('belongs to the wake date, including its stages before midnight', async () => {
     expect(
       await syncSamples(
+        context,
         buildSleep('2027-01-13T22:00', '2027-01-13T23:30', 'deep'),
         buildSleep('2027-01-13T23:30', `${TODAY}T06:00`, 'light'),
       ),
@@ -99,21 +100,19 @@ describe('sleep', () => {
 describe('resting heart rate', () => {
   it('written 11 hours after its timestamp arrives in the next sync', async () => {
     const recent = buildReading('rhr', `${TODAY}T07:00`, 50, 'ring');
-    await syncSamples(recent);
+    await syncSamples(context, recent);
     context.clock.now += 3 * HOUR_MS;
-    expect(await syncSamples(recent, buildReading('rhr', '2027-01-13T23:59', 54))).toMatchObject([
-      { rhrBpm: 54 },
-      { rhrBpm: 50 },
-    ]);
+    expect(
+      await syncSamples(context, recent, buildReading('rhr', '2027-01-13T23:59', 54)),
+    ).toMatchObject([{ rhrBpm: 54 }, { rhrBpm: 50 }]);
   });
 
   it('deleted and rewritten by the watch replaces the cached value', async () => {
     const older = buildReading('rhr', '2027-01-12T07:00', 51);
-    await syncSamples(older, buildReading('rhr', '2027-01-13T09:00', 58));
-    expect(await syncSamples(older, buildReading('rhr', '2027-01-13T07:00', 53))).toMatchObject([
-      { rhrBpm: 51 },
-      { rhrBpm: 53 },
-    ]);
+    await syncSamples(context, older, buildReading('rhr', '2027-01-13T09:00', 58));
+    expect(
+      await syncSamples(context, older, buildReading('rhr', '2027-01-13T07:00', 53)),
+    ).toMatchObject([{ rhrBpm: 51 }, { rhrBpm: 53 }]);
   });
 
   it('that a watch never shares gives a partial score, not a failure', async () => {
@@ -132,6 +131,7 @@ describe('HRV', () => {
   it('is the mean of the night, without daytime readings', async () => {
     expect(
       await syncSamples(
+        context,
         night,
         buildReading('hrv', '2027-01-12T23:40', 70),
         buildReading('hrv', '2027-01-13T04:10', 90),
@@ -141,9 +141,9 @@ describe('HRV', () => {
   });
 
   it('stamped once, just after waking, counts as asleep', async () => {
-    expect(await syncSamples(night, buildReading('hrv', '2027-01-13T06:31', 64))).toMatchObject([
-      { hrvMs: 64, hrvSeriesId: 'watch|rmssd|asleep' },
-    ]);
+    expect(
+      await syncSamples(context, night, buildReading('hrv', '2027-01-13T06:31', 64)),
+    ).toMatchObject([{ hrvMs: 64, hrvSeriesId: 'watch|rmssd|asleep' }]);
   });
 
   it.each([{ source: 'ring' }, { hrvMetric: 'sdnn' }] as const)(
@@ -152,7 +152,10 @@ describe('HRV', () => {
       const history = Array.from({ length: 10 }, (_, index) =>
         buildReading('hrv', `${addDays(TODAY, -1 - index)}T03:00`, 60),
       );
-      await syncSamples(...history, { ...buildReading('hrv', `${TODAY}T03:00`, 95), ...changes });
+      await syncSamples(context, ...history, {
+        ...buildReading('hrv', `${TODAY}T03:00`, 95),
+        ...changes,
+      });
 
       const day = await context.database.read((sql) => readReadinessDay(sql, TODAY, TODAY));
       expect(day?.hrv).toMatchObject({ value: 95, baseline: null, baselineDayCount: 0 });
@@ -170,5 +173,5 @@ it('drops future, non-finite and implausible samples', async () => {
       buildReading('rhr', '2027-01-12T07:00', 0),
       buildReading('hrv', '2027-01-12T03:00', 900),
     ]);
-  expect(await syncSamples()).toEqual([]);
+  expect(await syncSamples(context)).toEqual([]);
 });

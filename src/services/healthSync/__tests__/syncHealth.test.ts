@@ -2,8 +2,9 @@ import { getHealthStatus } from '@/domain/signals/healthStatus';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { AUTHORIZED_SETTINGS } from '@dev/sampleData/seed';
 import { buildNight, buildReading, createTestContext, NOW, TODAY } from '@dev/testing/builders';
-import { AUTHORIZED_SETTINGS, loadSyncedRows, syncStoreState } from '@dev/testing/healthSync';
+import { loadSyncedRows, syncStoreState } from '@dev/testing/healthSync';
 
 import { syncHealth } from '../syncHealth';
 

@@ -12,7 +12,12 @@ import {
   saveTestSession,
   TODAY,
 } from '@dev/testing/builders';
-import { buildWorkout, loadSyncedRows, syncWorkouts } from '@dev/testing/healthSync';
+import {
+  buildWorkout,
+  loadSessionRows,
+  loadSyncedRows,
+  syncWorkouts,
+} from '@dev/testing/healthSync';
 
 import { saveSession } from '../saveSession';
 import { loadExerciseHistories } from '../sessionForm';
@@ -31,10 +36,6 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function listSessions() {
-  return (await loadSyncedRows(context)).sessions;
-}
-
 function editSession(sessionId: string, fields: Partial<SessionInput>) {
   return saveSession(context, buildSessionInput(fields), DEFAULT_SETTINGS, sessionId);
 }
@@ -48,7 +49,7 @@ test('a long name with emoji and quotes is stored unchanged', async () => {
 test('two sessions at one time both count', async () => {
   await saveTestSession(context);
   await saveTestSession(context);
-  expect((await listSessions()).map(({ load }) => load)).toEqual([480, 480]);
+  expect((await loadSessionRows(context)).map(({ load }) => load)).toEqual([480, 480]);
 });
 
 test('a session across midnight belongs to the date of its start', async () => {
@@ -93,7 +94,7 @@ describe('with an imported workout', () => {
 
   test('a session that names it absorbs it without an overlap', async () => {
     await saveTestSession(context, { start: NOW - DAY_MS, healthWorkoutId: WORKOUT.id });
-    expect(await listSessions()).toMatchObject([{ origin: 'form', avgHr: 120 }]);
+    expect(await loadSessionRows(context)).toMatchObject([{ origin: 'form', avgHr: 120 }]);
   });
 
   test.each<[string, Partial<SessionInput>]>([
@@ -102,19 +103,19 @@ describe('with an imported workout', () => {
     ['from which the user detached it', { detachedWorkoutIds: [WORKOUT.id] }],
   ])('a session %s stays separate', async (_case, fields) => {
     await saveTestSession(context, fields);
-    expect(await listSessions()).toHaveLength(2);
+    expect(await loadSessionRows(context)).toHaveLength(2);
   });
 
   test('an edit that moves a session over it absorbs it', async () => {
     const { id } = await saveTestSession(context, { start: NOW - 5 * HOUR_MS });
     await editSession(id, {});
-    expect(await listSessions()).toMatchObject([{ id, healthWorkoutId: WORKOUT.id }]);
+    expect(await loadSessionRows(context)).toMatchObject([{ id, healthWorkoutId: WORKOUT.id }]);
   });
 
   test('detaching it in an edit makes it a session again', async () => {
     const { id } = await saveTestSession(context, { start: WORKOUT.start + MINUTE_MS });
     await editSession(id, { start: WORKOUT.start + MINUTE_MS, healthWorkoutId: null });
-    expect(await listSessions()).toMatchObject([
+    expect(await loadSessionRows(context)).toMatchObject([
       { origin: 'health', healthWorkoutId: WORKOUT.id, avgHr: 120 },
       { id, healthWorkoutId: null },
     ]);
@@ -123,7 +124,7 @@ describe('with an imported workout', () => {
   test('once detached, it survives later edits of the session', async () => {
     const { id } = await saveTestSession(context, { detachedWorkoutIds: [WORKOUT.id] });
     await editSession(id, { rpe: 9 });
-    expect(await listSessions()).toHaveLength(2);
+    expect(await loadSessionRows(context)).toHaveLength(2);
   });
 
   test('a failed save leaves it untouched', async () => {
