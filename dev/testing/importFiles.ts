@@ -1,10 +1,6 @@
-import { SESSIONS_TABLE } from '@/database/sessionRepository';
-import { selectRows } from '@/database/table';
-import { selectTopSets } from '@/database/topSetRepository';
 import type { ImportAnswers } from '@/models/import';
-import type { SessionWithSets } from '@/models/session';
 import { importCsv } from '@/services/import/importCsv';
-import type { NodeContext } from '@dev/node/nodeContext';
+import { loadAllSessions } from '@dev/node/storedSessions';
 
 import { createTestContext } from './builders';
 
@@ -35,20 +31,6 @@ export function buildStrongCsv(...rows: StrongRow[]): string {
 export function buildFitNotesCsv(...rows: string[]): string {
   const header = 'Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time';
   return [header, ...rows].join('\n');
-}
-
-export function loadAllSessions(context: NodeContext): Promise<SessionWithSets[]> {
-  return context.database.read(async (sql) => {
-    const sessions = await selectRows(sql, SESSIONS_TABLE, 'ORDER BY start, name');
-    const topSets = await selectTopSets(
-      sql,
-      sessions.map(({ id }) => id),
-    );
-    return sessions.map((session) => ({
-      ...session,
-      topSets: topSets.filter(({ sessionId }) => sessionId === session.id),
-    }));
-  });
 }
 
 /** Imports `text` into an empty database, by default in kilograms. */

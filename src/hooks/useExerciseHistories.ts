@@ -4,7 +4,10 @@ import type { ExerciseIndex } from '@/domain/exercises/exerciseIndex';
 import type { TopSet } from '@/models/session';
 import type { SessionDraft } from '@/models/sessionDraft';
 import type { ServiceContext } from '@/services/context';
-import { loadExerciseHistories, type ExerciseHistories } from '@/services/sessions/sessionForm';
+import {
+  loadExerciseHistories,
+  type ExerciseHistories,
+} from '@/services/sessions/exerciseHistories';
 
 import { useAppContext } from './useAppContext';
 import { useScreenData, type ScreenData } from './useScreenData';

@@ -6,6 +6,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAY_MIN = 24 * 60;
+export const WEEK_DAYS = 7;
 
 /** Returns the offset of the phone's current zone at `instant`, positive east of UTC. */
 export function getUtcOffsetMin(instant: number): number {
@@ -60,13 +61,13 @@ export function getTrailingRange(to: LocalDate, dayCount: number): DateRange {
 
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
-  return (new Date(toDayNumber(date) * DAY_MS).getUTCDay() + 6) % 7;
+  return (new Date(toDayNumber(date) * DAY_MS).getUTCDay() + 6) % WEEK_DAYS;
 }
 
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function getWeekRange(date: LocalDate): DateRange {
   const from = addDays(date, -getWeekdayIndex(date));
-  return { from, to: addDays(from, 6) };
+  return { from, to: addDays(from, WEEK_DAYS - 1) };
 }
 
 /** Returns the wall-clock minutes since midnight at `instant`. */
@@ -75,6 +76,11 @@ export function getMinuteOfDay(
   utcOffsetMin: number = getUtcOffsetMin(instant),
 ): number {
   return (Math.floor(instant / MINUTE_MS) + utcOffsetMin) % DAY_MIN;
+}
+
+/** Returns the minutes from `fromMinute` to the next `toMinute`, wrapping at midnight. */
+export function countMinutesUntil(fromMinute: number, toMinute: number): number {
+  return (toMinute - fromMinute + DAY_MIN) % DAY_MIN;
 }
 
 export function parseTimeOfDay(time: TimeOfDay): number {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge, Ring, Row, SegmentedRing, Stack, Text, useIsCompact } from '@/components/ui';
 import { REST_BELOW_SCORE } from '@/domain/coaching/decision';
 import { getCalibrationDayCount } from '@/domain/readiness/calibration';
-import { BAND_THRESHOLDS, MAX_SCORE, NORMAL_SCORE } from '@/domain/readiness/score';
+import { BAND_THRESHOLDS, GOOD_SCORE, MAX_SCORE, NORMAL_SCORE } from '@/domain/readiness/score';
 import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 import { BAND_LABELS, type Readiness, type ReadinessDay } from '@/models/readiness';
@@ -16,7 +16,7 @@ import { toLocalDate } from '@/utils/time';
 /** Each headline applies from its `minScore`, highest first. */
 const HEADLINES = [
   { minScore: BAND_THRESHOLDS.high, text: 'Well above your normal' },
-  { minScore: 60, text: 'Above your normal' },
+  { minScore: GOOD_SCORE, text: 'Above your normal' },
   { minScore: BAND_THRESHOLDS.moderate, text: 'Around your normal' },
   { minScore: REST_BELOW_SCORE, text: 'Below your normal' },
   { minScore: 0, text: 'Well below your normal' },

@@ -1,7 +1,7 @@
 import type { SessionOption } from '@/models/coaching';
 import { MUSCLE_LABELS, type Muscle } from '@/models/muscle';
 import { formatDate, formatList, formatRelativeDate } from '@/utils/format';
-import { countDaysBetween, getMinuteOfDay, HOUR_MS, toLocalDate } from '@/utils/time';
+import { countDaysBetween, getMinuteOfDay, HOUR_MS, toLocalDate, WEEK_DAYS } from '@/utils/time';
 
 const SINGULAR_MUSCLES: readonly Muscle[] = ['chest', 'upper_back', 'lower_back', 'neck'];
 
@@ -30,8 +30,6 @@ const DAY_PARTS = [
   { name: 'afternoon', endHour: 17 },
   { name: 'evening', endHour: 22 },
 ] as const;
-/** From this many days ahead, a weekday's name would be ambiguous. */
-const WEEK_DAYS = 7;
 
 /** Returns, for example, "this afternoon", "tonight", "tomorrow morning" or "Saturday evening". */
 export function formatDayPart(instant: number, now: number): string {
@@ -41,6 +39,7 @@ export function formatDayPart(instant: number, now: number): string {
   const today = toLocalDate(now);
   const date = toLocalDate(isAfterMidnight ? instant - 12 * HOUR_MS : instant);
   const dayOffset = countDaysBetween(today, date);
+  // From a week ahead, a weekday's name would be ambiguous.
   if (dayOffset >= WEEK_DAYS) return formatRelativeDate(date, today);
   if (dayOffset <= 0 && part) return `this ${part}`;
   if (dayOffset < 0) return 'tonight';

@@ -1,9 +1,9 @@
 import { isMissingMuscles } from '@/domain/history/missingMuscles';
+import { findLastReadyMuscle } from '@/domain/muscles/muscleStates';
 import type { Briefing } from '@/models/coaching';
 import { listMuscles } from '@/models/muscle';
 import type { SessionOverview } from '@/models/session';
 import type { TodaySnapshot } from '@/models/today';
-import { findMaxBy } from '@/utils/collections';
 import { capitalizeText, formatDuration, formatList, formatNumber } from '@/utils/format';
 
 import { findCompletedSession, getCoachingScore, type RestDecision } from './decision';
@@ -16,10 +16,7 @@ function describeSessionRecovery(
   { muscles, now }: TodaySnapshot,
   session: SessionOverview,
 ): string {
-  const slowestState = findMaxBy(
-    listMuscles(session.muscles).map((muscle) => muscles[muscle]),
-    (state) => state.readyAt ?? -Infinity,
-  );
+  const slowestState = findLastReadyMuscle(listMuscles(session.muscles), muscles);
   if (!slowestState?.readyAt) return 'Food and sleep will do the rest.';
   const { muscle, recoveryPct, readyAt } = slowestState;
   return `${capitalizeText(formatMuscleSubject(muscle))} at ${recoveryPct}% and should be ready ${formatDayPart(readyAt, now)}.`;

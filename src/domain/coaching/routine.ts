@@ -5,6 +5,7 @@ import { findLowerMedian } from '@/utils/math';
 import {
   addDays,
   countDaysBetween,
+  countMinutesUntil,
   DAY_MIN,
   DAY_MS,
   getMinuteOfDay,
@@ -58,9 +59,8 @@ export function findRoutine(snapshot: TodaySnapshot, wakingDay: WakingDay): Rout
   const dayStart = phase === 'beforeWake' ? midSleepAt : midSleepAt - DAY_MS;
   const originMinute = getMinuteOfDay(midSleepAt);
   const medianOffset = findLowerMedian(
-    sessions.map(
-      ({ start, utcOffsetMin }) =>
-        (getMinuteOfDay(start, utcOffsetMin) - originMinute + DAY_MIN) % DAY_MIN,
+    sessions.map(({ start, utcOffsetMin }) =>
+      countMinutesUntil(originMinute, getMinuteOfDay(start, utcOffsetMin)),
     ),
   );
   const startMinute =

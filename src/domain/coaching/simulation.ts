@@ -1,4 +1,4 @@
-import { calculateMuscleStates } from '@/domain/muscles/muscleStates';
+import { calculateMuscleStates, findLastReadyMuscle } from '@/domain/muscles/muscleStates';
 import { calculateLoadTerm, MAX_SCORE, NORMAL_SCORE } from '@/domain/readiness/score';
 import { getNextSplitDay } from '@/domain/training/plan';
 import { calculateSessionLoad, getSessionInterval } from '@/domain/training/sessionLoad';
@@ -15,7 +15,6 @@ import type { SessionOverview } from '@/models/session';
 import type { SleepSchedule } from '@/models/settings';
 import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
-import { findMaxBy } from '@/utils/collections';
 import { clampNumber, roundNumber } from '@/utils/math';
 import { DAY_MS, toDayNumber } from '@/utils/time';
 
@@ -78,10 +77,7 @@ function projectNextDay(
   if (!day) return null;
   const routine = findRoutine(snapshot, getWakingDay(snapshot.now, schedule));
   const plannedAt = routine?.nextUsualStart ?? snapshot.now + DAY_MS;
-  const state = findMaxBy(
-    day.muscles.map((muscle) => states[muscle]),
-    ({ readyAt }) => readyAt ?? -Infinity,
-  );
+  const state = findLastReadyMuscle(day.muscles, states);
   const unreadyMuscle =
     state?.readyAt && state.readyAt > plannedAt ? { state, readyAt: state.readyAt } : null;
   return { day, plannedAt, unreadyMuscle };

@@ -1,3 +1,4 @@
+import { GOOD_SCORE } from '@/domain/readiness/score';
 import type { Briefing } from '@/models/coaching';
 import type { SleepSchedule } from '@/models/settings';
 import type { TodaySnapshot } from '@/models/today';
@@ -12,8 +13,7 @@ import { describeTiming } from './timingAdvice';
 import { findOngoingBreakDays } from './trainingBreak';
 import { getWakingDay, type WakingDay } from './wakingDay';
 
-// Scores from which the headline's wording changes; the decision does not.
-const GOOD_SCORE = 60;
+/** From this score the headline's wording changes; the decision does not. */
 const PEAK_SCORE = 85;
 
 function wasLowYesterday({ previousDays }: TodaySnapshot): boolean {

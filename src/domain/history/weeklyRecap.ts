@@ -3,9 +3,7 @@ import type { ReadinessDay } from '@/models/readiness';
 import type { SessionOverview } from '@/models/session';
 import type { DateRange, LocalDate } from '@/models/time';
 import { calculateMean, roundNumber, sumValues } from '@/utils/math';
-import { addDays, listDates } from '@/utils/time';
-
-const WEEK_DAYS = 7;
+import { addDays, listDates, WEEK_DAYS } from '@/utils/time';
 
 interface RecapInputs extends Pick<WeeklyRecap, 'week' | 'today' | 'firstSessionDate'> {
   /** The sessions of `week` and of the week before it. */

@@ -1,5 +1,5 @@
 import { MUSCLES, type Muscle, type MuscleState, type MuscleStates } from '@/models/muscle';
-import { mapToRecord } from '@/utils/collections';
+import { findMaxBy, mapToRecord } from '@/utils/collections';
 import { sumValues } from '@/utils/math';
 
 import {
@@ -46,5 +46,16 @@ export function calculateMuscleStates(
   const eventsByMuscle = listFatigueEvents(sessions);
   return mapToRecord(MUSCLES, (muscle) =>
     calculateMuscleState(muscle, eventsByMuscle[muscle], now),
+  );
+}
+
+/** Returns the state of the one of `muscles` that is ready last; undefined if all are ready. */
+export function findLastReadyMuscle(
+  muscles: readonly Muscle[],
+  states: MuscleStates,
+): MuscleState | undefined {
+  return findMaxBy(
+    muscles.map((muscle) => states[muscle]),
+    ({ readyAt }) => readyAt ?? -Infinity,
   );
 }

@@ -14,6 +14,8 @@ import { clampNumber, roundNumber, sumValues } from '@/utils/math';
 export const NORMAL_SCORE = 50;
 export const MAX_SCORE = 100;
 export const BAND_THRESHOLDS = { moderate: 40, high: 70 } as const;
+/** From this score a moderate day is described as above normal. */
+export const GOOD_SCORE = 60;
 
 // The weights below are the app's own estimates.
 export const HRV_POINTS_PER_SD = 12;

@@ -2,7 +2,14 @@ import type { Sample, SleepStage } from '@/models/health';
 import type { SleepSchedule } from '@/models/settings';
 import type { Interval, LocalDate } from '@/models/time';
 import { compareText, findMaxBy, groupByKey } from '@/utils/collections';
-import { DAY_MIN, getMinuteOfDay, MINUTE_MS, parseTimeOfDay, toLocalDate } from '@/utils/time';
+import {
+  countMinutesUntil,
+  DAY_MIN,
+  getMinuteOfDay,
+  MINUTE_MS,
+  parseTimeOfDay,
+  toLocalDate,
+} from '@/utils/time';
 
 /** Trackers split one night at long awakenings; the gap itself is not counted. */
 const MAX_EPISODE_GAP_MS = 120 * MINUTE_MS;
@@ -37,20 +44,20 @@ function mergeIntervals(intervals: readonly ZonedInterval[]): ZonedInterval[] {
 /** Both lists must be sorted and free of overlaps. */
 function subtractIntervals(
   intervals: readonly ZonedInterval[],
-  holes: readonly Interval[],
+  exclusions: readonly Interval[],
 ): ZonedInterval[] {
   const remainder: ZonedInterval[] = [];
-  let holeIndex = 0;
+  let exclusionIndex = 0;
   for (const interval of intervals) {
     let start = interval.start;
-    let hole = holes[holeIndex];
-    while (hole && hole.start < interval.end) {
-      if (hole.start > start) remainder.push({ ...interval, start, end: hole.start });
-      start = Math.max(start, hole.end);
-      // A hole that extends past this interval also cuts the next one.
-      if (hole.end > interval.end) break;
-      holeIndex += 1;
-      hole = holes[holeIndex];
+    let exclusion = exclusions[exclusionIndex];
+    while (exclusion && exclusion.start < interval.end) {
+      if (exclusion.start > start) remainder.push({ ...interval, start, end: exclusion.start });
+      start = Math.max(start, exclusion.end);
+      // An exclusion that extends past this interval also applies to the next one.
+      if (exclusion.end > interval.end) break;
+      exclusionIndex += 1;
+      exclusion = exclusions[exclusionIndex];
     }
     if (start < interval.end) remainder.push({ ...interval, start });
   }
@@ -91,9 +98,11 @@ function buildEpisodes(source: string, samples: readonly Sample[]): SleepEpisode
 
 function overlapsSleepWindow(episode: SleepEpisode, schedule: SleepSchedule): boolean {
   const bedMinute = parseTimeOfDay(schedule.sleepTime);
-  const windowMin = (parseTimeOfDay(schedule.wakeTime) - bedMinute + DAY_MIN) % DAY_MIN;
-  const minutesAfterBedtime =
-    (getMinuteOfDay(episode.start, episode.utcOffsetMin) - bedMinute + DAY_MIN) % DAY_MIN;
+  const windowMin = countMinutesUntil(bedMinute, parseTimeOfDay(schedule.wakeTime));
+  const minutesAfterBedtime = countMinutesUntil(
+    bedMinute,
+    getMinuteOfDay(episode.start, episode.utcOffsetMin),
+  );
   const spanMin = (episode.end - episode.start) / MINUTE_MS;
   return minutesAfterBedtime < windowMin || minutesAfterBedtime + spanMin > DAY_MIN;
 }

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createPickedFile } from '@dev/fakes/fakeFileAccess';
 import type { FixtureName } from '@dev/fixtures';
 import type { NodeContext } from '@dev/node/nodeContext';
-import { buildStrongCsv, loadAllSessions } from '@dev/testing/importFiles';
+import { loadAllSessions } from '@dev/node/storedSessions';
+import { buildStrongCsv } from '@dev/testing/importFiles';
 import { createFixtureContext, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const STRONG_CSV = buildStrongCsv(

@@ -1,6 +1,7 @@
+import { joinTopSets } from '@/domain/training/sessionSets';
 import type { SessionWithSets } from '@/models/session';
 import type { Snapshot } from '@/models/snapshot';
-import { compareText, groupByKey } from '@/utils/collections';
+import { compareText } from '@/utils/collections';
 
 export const SESSION_TABLE_KEYS = ['splitDays', 'sessions', 'topSets'] as const;
 
@@ -15,12 +16,10 @@ export function listExportedSessions({
   topSets,
 }: Snapshot<(typeof SESSION_TABLE_KEYS)[number]>): ExportedSession[] {
   const dayNamesById = new Map<string | null, string>(splitDays.map((day) => [day.id, day.name]));
-  const setsBySessionId = groupByKey(topSets, (topSet) => topSet.sessionId);
-  return sessions
+  return joinTopSets(sessions, topSets)
     .map((session) => ({
       ...session,
       splitDayName: dayNamesById.get(session.splitDayId) ?? null,
-      topSets: setsBySessionId.get(session.id) ?? [],
     }))
     .sort((left, right) => left.start - right.start || compareText(left.id, right.id));
 }

@@ -1,21 +1,14 @@
 import type { Sql } from '@/database/connection';
-import {
-  selectBestE1rms,
-  selectLastDaySessions,
-  selectLastSets,
-  selectLatestLoggedSessions,
-  type HistoryCutoff,
-} from '@/database/sessionFormQueries';
+import { selectLastDaySessions, selectLatestLoggedSessions } from '@/database/sessionFormQueries';
 import { selectTopSets } from '@/database/topSetRepository';
 import { selectLinkedWorkouts, selectUnloggedWorkouts } from '@/database/workoutLinkQueries';
-import type { ExerciseIndex } from '@/domain/exercises/exerciseIndex';
 import { isTodaySession } from '@/domain/training/plan';
+import { joinTopSets } from '@/domain/training/sessionSets';
 import type { HealthWorkout } from '@/models/health';
-import type { Session, SessionWithSets } from '@/models/session';
-import type { ExerciseHistory, SessionFormData } from '@/models/sessionForm';
+import type { Session } from '@/models/session';
+import type { SessionFormData } from '@/models/sessionForm';
 import type { WeightUnit } from '@/models/settings';
 import type { ServiceContext } from '@/services/context';
-import { readExerciseIndex } from '@/services/exerciseIndex';
 import { loadToday } from '@/services/today';
 import { groupByKey } from '@/utils/collections';
 import { DAY_MS, toLocalDate } from '@/utils/time';
@@ -70,49 +63,15 @@ export async function loadSessionForm(
 
     const sessionIds = [...daySessions, ...recentSessions].map(({ id }) => id);
     const topSets = await selectTopSets(sql, stored ? [stored.id, ...sessionIds] : sessionIds);
-    const setsBySession = groupByKey(topSets, (topSet) => topSet.sessionId);
-    const addTopSets = (session: Session): SessionWithSets => ({
-      ...session,
-      topSets: setsBySession.get(session.id) ?? [],
-    });
     return {
       now,
       unit,
-      storedSession: stored && addTopSets(stored),
+      storedSession: joinTopSets(stored ? [stored] : [], topSets)[0] ?? null,
       splitDays,
       plannedDayId: isDayLogged ? null : (plan.day?.id ?? null),
-      lastDaySessions: daySessions.map(addTopSets),
-      recentSessions: recentSessions.map(addTopSets),
+      lastDaySessions: joinTopSets(daySessions, topSets),
+      recentSessions: joinTopSets(recentSessions, topSets),
       workouts: await readWorkouts(sql, stored, now),
     };
-  });
-}
-
-export interface ExerciseHistories {
-  index: ExerciseIndex;
-  /** By each of the requested names. */
-  histories: Map<string, ExerciseHistory>;
-}
-
-/** Loads last time's sets and the best e1RM of the exercises that `names` resolve to. */
-export function loadExerciseHistories(
-  context: ServiceContext,
-  names: readonly string[],
-  cutoff: HistoryCutoff,
-): Promise<ExerciseHistories> {
-  return context.database.read(async (sql) => {
-    const index = await readExerciseIndex(sql);
-    const exerciseIds = names.flatMap((name) => index.findByName(name)?.id ?? []);
-    const lastSets = await selectLastSets(sql, exerciseIds, cutoff);
-    const bestE1rms = await selectBestE1rms(sql, exerciseIds, cutoff);
-
-    function getHistory(name: string): ExerciseHistory {
-      const exercise = index.findByName(name);
-      return {
-        lastSets: lastSets.filter(({ exerciseId }) => exerciseId === exercise?.id),
-        bestE1rm: (exercise && bestE1rms.get(exercise.id)) ?? null,
-      };
-    }
-    return { index, histories: new Map(names.map((name) => [name, getHistory(name)])) };
   });
 }

@@ -1,12 +1,12 @@
 import { selectCustomExercises } from '@/database/exerciseRepository';
 import { findCatalogueExerciseByName } from '@/domain/exercises/catalogueLookup';
 import { importCsv } from '@/services/import/importCsv';
+import { loadAllSessions } from '@dev/node/storedSessions';
 import { createTestContext } from '@dev/testing/builders';
 import {
   buildFitNotesCsv,
   buildStrongCsv,
   importIntoEmptyDatabase,
-  loadAllSessions,
 } from '@dev/testing/importFiles';
 
 const LEG_PRESS_ID = findCatalogueExerciseByName('Leg press')!.id;

@@ -5,6 +5,7 @@ import { parseWorkoutLog } from '@/services/import/readWorkoutLog';
 import { saveSession } from '@/services/sessions/saveSession';
 import * as time from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadAllSessions } from '@dev/node/storedSessions';
 import {
   buildSessionInput,
   buildTopSet,
@@ -14,12 +15,7 @@ import {
 } from '@dev/testing/builders';
 import { dumpDatabase, failStatement, recordStatements } from '@dev/testing/dataBuilders';
 import { buildWorkout, syncStoreState } from '@dev/testing/healthSync';
-import {
-  buildFitNotesCsv,
-  buildStrongCsv,
-  loadAllSessions,
-  type StrongRow,
-} from '@dev/testing/importFiles';
+import { buildFitNotesCsv, buildStrongCsv, type StrongRow } from '@dev/testing/importFiles';
 
 const ROW = { Date: '2027-01-12 18:00:30' };
 const START = parseLocalTime('2027-01-12T18:00:30');

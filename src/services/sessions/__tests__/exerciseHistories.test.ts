@@ -1,5 +1,5 @@
 import type { Session } from '@/models/session';
-import { loadExerciseHistories } from '@/services/sessions/sessionForm';
+import { loadExerciseHistories } from '@/services/sessions/exerciseHistories';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
 import { buildTopSet, createTestContext, NOW, saveTestSession } from '@dev/testing/builders';

@@ -1,5 +1,6 @@
 import type { SessionInput } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+import { loadExerciseHistories } from '@/services/sessions/exerciseHistories';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
 import { seedOnboarding } from '@dev/sampleData/seed';
@@ -20,7 +21,6 @@ import {
 } from '@dev/testing/healthSync';
 
 import { saveSession } from '../saveSession';
-import { loadExerciseHistories } from '../sessionForm';
 import { loadSession } from '../sessionLookup';
 
 /** Covers the same hour as the default test session. */

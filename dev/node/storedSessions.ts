@@ -1,0 +1,15 @@
+import { SESSIONS_TABLE } from '@/database/sessionRepository';
+import { selectRows } from '@/database/table';
+import { selectTopSets } from '@/database/topSetRepository';
+import { joinTopSets } from '@/domain/training/sessionSets';
+import type { SessionWithSets } from '@/models/session';
+import type { ServiceContext } from '@/services/context';
+
+/** Returns every stored session by ascending start, then in insertion order. */
+export function loadAllSessions(context: ServiceContext): Promise<SessionWithSets[]> {
+  return context.database.read(async (sql) => {
+    const sessions = await selectRows(sql, SESSIONS_TABLE, 'ORDER BY start, rowid');
+    const sessionIds = sessions.map(({ id }) => id);
+    return joinTopSets(sessions, await selectTopSets(sql, sessionIds));
+  });
+}
