@@ -1,9 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { playSelectionHaptic, Row, Text, useAnimatedNumber } from '@/components/ui';
+import {
+  createAdjustableProps,
+  playSelectionHaptic,
+  Row,
+  Text,
+  useAnimatedNumber,
+} from '@/components/ui';
 import type { Forecast, ForecastHour } from '@/domain/coaching/forecast';
 import { getBand } from '@/domain/readiness/score';
 import { addAlpha, colors, opacities, radii, sizes, spacing, textVariants } from '@/theme/tokens';
@@ -19,7 +25,6 @@ const MIN_BAR_SHARE = 0.15;
 const AXIS_INTERVAL_COUNT = 4;
 /** A horizontal drag of this length scrubs; a vertical one is left to the scroll view. */
 const SCRUB_OFFSET = spacing.sm;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HourColumnProps {
   hour: ForecastHour;
@@ -100,10 +105,6 @@ export function ForecastStrip({
     selectIndex(Math.floor((x / width) * hours.length));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    selectIndex(hours.indexOf(spokenHour) + (nativeEvent.actionName === 'increment' ? 1 : -1));
-  }
-
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -115,12 +116,11 @@ export function ForecastStrip({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...createAdjustableProps((direction) =>
+          selectIndex(hours.indexOf(spokenHour) + direction),
+        )}
         aria-label="Readiness by hour until bedtime"
         aria-valuetext={`${spokenHour.score} at ${formatTime(spokenHour.start)}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <Row gap="xs" align="flex-end" style={styles.strip}>
