@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ArticleBody } from '@/components/learn/ArticleBody';
 import { ArticleRow } from '@/components/learn/ArticleRow';
 import { MedicalNotice } from '@/components/learn/MedicalNotice';
-import { CardHeader, ListCard, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { getNextArticleId } from '@/data/articles/articles';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -16,12 +17,9 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
     <Screen key={articleId} header={<StackHeader title="Learn" />}>
       <ArticleBody articleId={articleId} />
       {nextArticleId && (
-        <>
-          <CardHeader caption="Read next" />
-          <ListCard>
-            <ArticleRow articleId={nextArticleId} />
-          </ListCard>
-        </>
+        <ListSection title="Read next">
+          <ArticleRow articleId={nextArticleId} />
+        </ListSection>
       )}
       <MedicalNotice />
     </Screen>

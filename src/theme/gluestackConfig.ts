@@ -48,7 +48,7 @@ export const gluestackConfig = createConfig({
         height: '100%',
         justifyContent: 'center',
         alignItems: 'center',
-        padding: '$xl',
+        padding: '$lg',
       },
     },
   },

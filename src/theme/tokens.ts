@@ -53,8 +53,9 @@ export const sizes = {
   primaryButton: 52,
   listRow: 56,
   logButton: 56,
-  ringLarge: 144,
+  ringLarge: 132,
   ringMedium: 112,
+  ringSmall: 72,
   ringStroke: 12,
   maxContentWidth: 560,
   /** Below this width, side-by-side layouts stack. */

@@ -1,7 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ProgressBar, Row, Stack, Text, Touchable, useIsCompact } from '@/components/ui';
+import {
+  Icon,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsCompact,
+  useIsExtraCompact,
+} from '@/components/ui';
 import { MUSCLE_LABELS, type Muscle, type MuscleState } from '@/models/muscle';
 import { sizes, spacing, type Tone } from '@/theme/tokens';
 import { formatRelativeDateTime } from '@/utils/format';
@@ -33,11 +42,24 @@ export function MuscleBarRow({
   hasChevron = onPress !== undefined,
 }: MuscleBarRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const isBarBelow = useIsExtraCompact();
   const bar = <ProgressBar share={share} tone={tone} />;
   const value = (
     <Text variant="label" align="right" style={styles.value}>
       {valueText}
     </Text>
+  );
+  const trailing = isCompact ? (
+    // One column leaves the name and subtitle a line each.
+    <Stack gap="xs">
+      {value}
+      {bar}
+    </Stack>
+  ) : (
+    <>
+      <View style={styles.bar}>{bar}</View>
+      {value}
+    </>
   );
   const content = (
     <>
@@ -47,19 +69,14 @@ export function MuscleBarRow({
           {badge}
         </Row>
         <Text variant="detail">{subtitle}</Text>
+        {isBarBelow && (
+          <Row>
+            <Stack isFlexible>{bar}</Stack>
+            {value}
+          </Row>
+        )}
       </Stack>
-      {isCompact ? (
-        // One column leaves the name and subtitle a line each.
-        <Stack gap="xs">
-          {value}
-          {bar}
-        </Stack>
-      ) : (
-        <>
-          <View style={styles.bar}>{bar}</View>
-          {value}
-        </>
-      )}
+      {!isBarBelow && trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );

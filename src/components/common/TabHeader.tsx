@@ -35,5 +35,5 @@ export function TabHeader({ title, caption }: { title: string; caption?: string 
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.primaryButton, marginTop: spacing.sm },
+  header: { minHeight: sizes.primaryButton, marginTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CardHeader, ListCard, Stack } from '@/components/ui';
+import { ListSection } from '@/components/common/ListSection';
 import { getReadingGap } from '@/domain/signals/readingGap';
 import type { HealthKind } from '@/models/health';
 import type { LatestReading } from '@/models/healthSync';
@@ -32,19 +32,16 @@ export function ReadingList({
   }
 
   return (
-    <Stack gap="sm">
-      <CardHeader caption={caption} />
-      <ListCard>
-        {kinds.map((kind) => (
-          <ReadingRow
-            key={kind}
-            kind={kind}
-            latest={readings[kind].latest}
-            explanation={explainGap(kind)}
-            today={today}
-          />
-        ))}
-      </ListCard>
-    </Stack>
+    <ListSection title={caption}>
+      {kinds.map((kind) => (
+        <ReadingRow
+          key={kind}
+          kind={kind}
+          latest={readings[kind].latest}
+          explanation={explainGap(kind)}
+          today={today}
+        />
+      ))}
+    </ListSection>
   );
 }

@@ -36,7 +36,7 @@ export function RecoveryList({
               subtitle={isReadyByLoadOnly ? MUSCLE_COLOR_LABELS.flagged : undefined}
               badge={
                 <>
-                  {isFlagged && <Badge label="Flagged" tone="red" />}
+                  {isFlagged && <Badge label="Sore spot" tone="red" />}
                   {limit?.muscle === muscle && <Badge label="Limiting" tone="accent" />}
                 </>
               }

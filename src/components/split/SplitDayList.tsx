@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } fr
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { Card, Icon, Stack, Text, Touchable } from '@/components/ui';
+import { Card, Icon, Stack, Text, Touchable, useIsExtraCompact } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/models/muscle';
 import type { SplitDay } from '@/models/split';
 import { colors, FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens';
@@ -40,6 +40,7 @@ function SplitDayRow({
   const { gesture, style, handleLayout } = useRowDrag(listDrag, day.id, (toIndex) =>
     onDrop(day, toIndex),
   );
+  const isExtraCompact = useIsExtraCompact();
   const dayCount = listDrag.rowIds.length;
   const muscleNames = day.muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ');
   const moveActions = MOVE_ACTIONS.filter(
@@ -65,11 +66,13 @@ function SplitDayRow({
         onPress={() => onEdit(day, index)}
         style={styles.content}
       >
-        <View style={styles.ordinal}>
-          <Text variant="rowTitle" color="accent" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
-            {index + 1}
-          </Text>
-        </View>
+        {!isExtraCompact && (
+          <View style={styles.ordinal}>
+            <Text variant="rowTitle" color="accent" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+              {index + 1}
+            </Text>
+          </View>
+        )}
         <Stack isFlexible>
           <Text variant="rowTitle">{day.name}</Text>
           <Text variant="detail">{muscleNames}</Text>

@@ -75,6 +75,7 @@ export function SplitDaySheet({
                   label="Delete day"
                   icon="trash-can-outline"
                   variant="danger"
+                  isFlexible
                   onPress={() => setDialog('delete')}
                 />
               )}

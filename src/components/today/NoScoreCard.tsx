@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Icon, SegmentedRing } from '@/components/ui';
+import { Button, EmptyState, Icon, SegmentedRing, useIsCompact } from '@/components/ui';
 import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
 import { sizes } from '@/theme/tokens';
 
 export function NoScoreCard({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const ring = (
     <SegmentedRing
-      size={sizes.ringLarge}
+      size={isCompact ? sizes.ringSmall : sizes.ringLarge}
       segmentCount={MIN_BASELINE_DAYS}
       filledCount={0}
       accessibilityLabel="No readiness score"
     >
-      <Icon name="white-balance-sunny" size="hero" color="accent" />
+      <Icon name="white-balance-sunny" size={isCompact ? 'lg' : 'hero'} color="accent" />
     </SegmentedRing>
   );
   return (

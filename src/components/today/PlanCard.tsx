@@ -56,7 +56,7 @@ function LimitingMuscle({ snapshot }: { snapshot: TodaySnapshot }): ReactElement
       style={styles.limitingMuscle}
     >
       <Text variant="detail">{flaggedMuscle ? 'Sore or injured' : 'Limiting muscle'}</Text>
-      <Text variant="label" color={flaggedMuscle ? 'amber' : getRecoveryTone(recoveryPct)}>
+      <Text variant="label" color={flaggedMuscle ? 'red' : getRecoveryTone(recoveryPct)}>
         {MUSCLE_LABELS[muscle]}
         {!flaggedMuscle && ` ${recoveryPct}%`}
       </Text>

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Ring, Row, SegmentedRing, Stack, Text, useIsCompact } from '@/components/ui';
+import {
+  Badge,
+  Ring,
+  Row,
+  SegmentedRing,
+  Stack,
+  Text,
+  useIsCompact,
+  useIsExtraCompact,
+} from '@/components/ui';
 import { REST_BELOW_SCORE } from '@/domain/coaching/decision';
 import { getCalibrationDayCount } from '@/domain/readiness/calibration';
 import { BAND_THRESHOLDS, GOOD_SCORE, MAX_SCORE, NORMAL_SCORE } from '@/domain/readiness/score';
@@ -44,7 +54,10 @@ interface ReadinessSummaryProps {
 
 export function ReadinessSummary({ day, readiness, now }: ReadinessSummaryProps): ReactElement {
   const { score, band } = readiness;
-  const isCompact = useIsCompact();
+  const isStacked = useIsExtraCompact();
+  // Stacked, the ring has the card's whole width and keeps its full size.
+  const isCompact = useIsCompact() && !isStacked;
+  const Container = isStacked ? Stack : Row;
   const isPartial = useHealthStatus() === 'failed' || readiness.isPartial;
   const calibrationDayCount = getCalibrationDayCount(day);
   const isCalibrating = calibrationDayCount !== null;
@@ -70,7 +83,7 @@ export function ReadinessSummary({ day, readiness, now }: ReadinessSummaryProps)
   };
 
   return (
-    <Row gap="lg">
+    <Container gap="lg" align="center">
       {isCalibrating ? (
         <SegmentedRing
           {...ringProps}
@@ -80,7 +93,12 @@ export function ReadinessSummary({ day, readiness, now }: ReadinessSummaryProps)
       ) : (
         <Ring {...ringProps} share={score / MAX_SCORE} tone={BAND_TONES[band]} />
       )}
-      <Stack isFlexible gap="xs" align="flex-start">
+      <Stack
+        isFlexible={!isStacked}
+        gap="xs"
+        align="flex-start"
+        style={isStacked && styles.fullWidth}
+      >
         <Text variant="caption">Readiness</Text>
         <Text variant={isCompact ? 'rowTitle' : 'cardTitle'}>
           {isCalibrating
@@ -93,6 +111,8 @@ export function ReadinessSummary({ day, readiness, now }: ReadinessSummaryProps)
         </Stack>
         {isPartial && <Badge label="Partial" icon="circle-half-full" />}
       </Stack>
-    </Row>
+    </Container>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { alignSelf: 'stretch' } });

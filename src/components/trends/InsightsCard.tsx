@@ -26,10 +26,10 @@ function InsightBars({ insight }: { insight: Insight }): ReactElement {
       {(['strained', 'rested'] as const).map((group) => (
         <Stack key={group} gap="xs" accessible>
           <Row>
-            <Text variant="label" isFlexible>
-              {groupLabels[group]}
-              <Text variant="detail"> · {formatCount(insight[group].dayCount, 'morning')}</Text>
-            </Text>
+            <Stack isFlexible>
+              <Text variant="label">{groupLabels[group]}</Text>
+              <Text variant="detail">{formatCount(insight[group].dayCount, 'morning')}</Text>
+            </Stack>
             <Text variant="rowTitle" isTabular>
               {formatNumber(insight[group].mean, fractionDigits)}
             </Text>

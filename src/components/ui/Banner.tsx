@@ -44,6 +44,7 @@ export function Banner({
     <Box
       style={[
         styles.banner,
+        isActionBelow && action && styles.aboveAction,
         { backgroundColor: addAlpha(colors[tone], 0.08), borderColor: addAlpha(colors[tone], 0.3) },
       ]}
     >
@@ -75,5 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // The action's touch target supplies the rest of the padding.
+  aboveAction: { paddingBottom: spacing.xxs },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 });

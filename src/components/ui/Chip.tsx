@@ -57,7 +57,7 @@ export function Chip({
         <Text
           variant="label"
           color={LABEL_COLORS[appearance]}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}

@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -34,10 +35,14 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement | null {
+  const isCompact = useIsCompact();
   if (!isOpen) return null;
   return (
     <Dialog accessibilityLabel={title} onClose={isBusy ? undefined : onCancel}>
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <ScrollView
+        contentContainerStyle={[styles.content, isCompact && styles.compact]}
+        alwaysBounceVertical={false}
+      >
         <Stack gap="sm">
           <Text variant="cardTitle" role="heading">
             {title}
@@ -61,4 +66,5 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.xl, gap: spacing.lg },
+  compact: { padding: spacing.lg, gap: spacing.md },
 });

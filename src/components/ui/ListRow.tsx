@@ -4,16 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '@/theme/tokens';
 
 import { Icon, IconTile, type IconName } from './Icon';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsExtraCompact } from './useIsCompact';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** A value or control at the trailing edge. */
+  /** A text or text button at the trailing edge. It moves below the title at a large font scale. */
+  value?: ReactNode;
+  /** An icon or other control of fixed size at the trailing edge. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Defaults to whether the row is pressable. */
@@ -28,19 +31,23 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  value,
   trailing,
   onPress,
   isSelected,
   hasChevron = onPress !== undefined && isSelected === undefined,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const isValueBelow = useIsExtraCompact();
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
       <Stack isFlexible>
         <Text variant="rowTitle">{title}</Text>
         {subtitle && <Text variant="detail">{subtitle}</Text>}
+        {isValueBelow && value && <Row>{value}</Row>}
       </Stack>
+      {!isValueBelow && value}
       {trailing}
       {isSelected !== undefined && (
         <Icon

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListSection } from '@/components/common/ListSection';
 import { SessionRow } from '@/components/history/SessionRow';
-import { Banner, Button, CardHeader, EmptyState, ListCard, ListRow } from '@/components/ui';
+import { Banner, Button, EmptyState, ListCard, ListRow } from '@/components/ui';
 import { createMuscleRoles } from '@/models/muscle';
 import type { MuscleDetail } from '@/services/muscles';
 
@@ -26,7 +27,7 @@ export function MuscleDetailContent({ detail }: { detail: MuscleDetail }): React
         <Banner
           icon="bandage"
           tone="red"
-          title="Flagged in today’s check-in"
+          title="Marked in today’s check-in"
           message="Guidance won’t suggest this muscle today. The percentage reflects training load only."
         />
       )}
@@ -36,12 +37,11 @@ export function MuscleDetailContent({ detail }: { detail: MuscleDetail }): React
       {lastSession ? (
         <>
           <RecentUseCard detail={detail} />
-          <CardHeader caption="Recent sessions" />
-          <ListCard>
+          <ListSection title="Recent sessions">
             {recentSessions.map((session) => (
               <SessionRow key={session.id} session={session} />
             ))}
-          </ListCard>
+          </ListSection>
         </>
       ) : (
         <EmptyState
