@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
 import type { LinkedPackage } from './autolinking';
+import { readText } from './readText';
 
 const { readAndroidManifestAsync, getMainApplicationOrThrow, getMainActivityOrThrow } =
   AndroidConfig.Manifest;
@@ -26,10 +27,6 @@ const RATIONALE_ACTIONS = [
   'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
   'android.intent.action.VIEW_PERMISSION_USAGE',
 ];
-
-function readText(directory: string, file: string): string {
-  return readFileSync(path.join(directory, file), 'utf8');
-}
 
 /** Applies manifests in ascending priority, as Gradle's merger does for `uses-permission`. */
 async function mergePermissions(manifestPaths: string[]): Promise<string[]> {

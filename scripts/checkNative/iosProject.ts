@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PROJECT_ROOT } from './commands';
+import { readText } from './readText';
 
 const HEALTH_KIT_SOURCES = path.join(
   PROJECT_ROOT,
   'node_modules/react-native-health/RCTAppleHealthKit',
 );
-
-function readText(directory: string, file: string): string {
-  return readFileSync(path.join(directory, file), 'utf8');
-}
 
 function checkInfoPlist(infoPlist: string): void {
   assert.match(infoPlist, /<key>NSHealthShareUsageDescription<\/key>\s*<string>Tonus /);

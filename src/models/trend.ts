@@ -29,7 +29,7 @@ export interface RecordedDay extends TrendDay {
   movingAverage: number | null;
 }
 
-export type Standing = 'below' | 'within' | 'above' | 'calibrating' | 'restDay';
+export type RangePosition = 'below' | 'within' | 'above' | 'calibrating' | 'restDay';
 
 export interface TrendSeries {
   metric: TrendMetric;

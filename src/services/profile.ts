@@ -1,4 +1,4 @@
-import { selectHeartRateLoadSessions, updateSessionLoads } from '@/database/sessionLoadRepository';
+import { selectHeartRateLoadSessions, updateSessionLoads } from '@/database/sessionLoadQueries';
 import { calculateSessionLoad } from '@/domain/training/sessionLoad';
 import { createBirthYearSchema, sleepScheduleSchema } from '@/models/profile';
 import type { Settings, SleepSchedule } from '@/models/settings';

@@ -1,5 +1,5 @@
 import type { ControlPoint, Panel } from '../anatomy/types';
-import { dot, subtract } from '../math/vector';
+import { getDotProduct, subtractVectors } from '../math/vector';
 import { traceOutline } from '../stages/traceOutline';
 
 const CHEST_OUTLINE: ControlPoint[] = [
@@ -20,7 +20,7 @@ describe('traceOutline', () => {
     const { segments, center } = traceOutline(createPanel(outline));
 
     const signs = segments.map(({ start, inward }) =>
-      Math.sign(dot(inward, subtract(center, start))),
+      Math.sign(getDotProduct(inward, subtractVectors(center, start))),
     );
 
     expect(new Set(signs)).toEqual(new Set([1]));

@@ -1,5 +1,12 @@
 import { toRadians } from '../math/scalar';
-import { add, addScaled, dot, scale, subtract, type Vector } from '../math/vector';
+import {
+  addVectors,
+  addScaled,
+  getDotProduct,
+  scaleVector,
+  subtractVectors,
+  type Vector,
+} from '../math/vector';
 
 const SHOULDER: Vector = [19.6, 145.5, -1.8];
 const ARM_ABDUCTION = toRadians(19);
@@ -17,17 +24,17 @@ export const HAND_SCALE = 0.93;
 
 /** The arm frame's axes are lateral, distal and anterior, from the shoulder joint. */
 export function convertWorldToArm(point: Vector): Vector {
-  const offset = subtract(point, SHOULDER);
-  return [dot(offset, ARM_LATERAL), dot(offset, ARM_DISTAL), offset[2]];
+  const offset = subtractVectors(point, SHOULDER);
+  return [getDotProduct(offset, ARM_LATERAL), getDotProduct(offset, ARM_DISTAL), offset[2]];
 }
 
 export function convertArmToWorld([lateral, distal, anterior]: Vector): Vector {
-  const origin = add(SHOULDER, [0, 0, anterior]);
+  const origin = addVectors(SHOULDER, [0, 0, anterior]);
   return addScaled(addScaled(origin, ARM_LATERAL, lateral), ARM_DISTAL, distal);
 }
 
 /** The hand frame's axes are dorsal, distal and radial, from the wrist. */
 export function convertArmToHand(point: Vector): Vector {
-  const offset = scale(subtract(point, WRIST), 1 / HAND_SCALE);
-  return [dot(offset, HAND_DORSAL), offset[1], dot(offset, HAND_RADIAL)];
+  const offset = scaleVector(subtractVectors(point, WRIST), 1 / HAND_SCALE);
+  return [getDotProduct(offset, HAND_DORSAL), offset[1], getDotProduct(offset, HAND_RADIAL)];
 }

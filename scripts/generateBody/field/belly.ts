@@ -1,14 +1,16 @@
+import { clampNumber } from '@/utils/math';
+
 import type { DistanceField } from './distanceField';
 import type { Belly } from '../anatomy/types';
-import { clamp, smoothMax, smoothMin } from '../math/scalar';
+import { smoothMax, smoothMin } from '../math/scalar';
 import {
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getDistance,
   getMean,
   getNorm,
-  normalize,
-  subtract,
+  normalizeVector,
+  subtractVectors,
   type Vector,
 } from '../math/vector';
 
@@ -28,8 +30,8 @@ interface Ellipsoid {
 
 function createEllipsoid(belly: Belly): Ellipsoid {
   const halfLength = getDistance(belly.origin, belly.insertion) / 2;
-  const lengthAxis = normalize(subtract(belly.insertion, belly.origin));
-  const widthAxis = normalize(cross(lengthAxis, belly.thicknessHint));
+  const lengthAxis = normalizeVector(subtractVectors(belly.insertion, belly.origin));
+  const widthAxis = normalizeVector(getCrossProduct(lengthAxis, belly.thicknessHint));
   const largestRadius = Math.max(halfLength, belly.halfWidth, belly.halfThickness);
   return {
     belly,
@@ -37,7 +39,7 @@ function createEllipsoid(belly: Belly): Ellipsoid {
     halfLength,
     lengthAxis,
     widthAxis,
-    thicknessAxis: cross(widthAxis, lengthAxis),
+    thicknessAxis: getCrossProduct(widthAxis, lengthAxis),
     influenceRadius: 1.1 * largestRadius + Math.abs(belly.blendRadius),
   };
 }
@@ -45,13 +47,13 @@ function createEllipsoid(belly: Belly): Ellipsoid {
 /** First-order estimate: the implicit function divided by the length of its gradient. */
 function getEllipsoidDistance(ellipsoid: Ellipsoid, point: Vector): number {
   const { belly, halfLength } = ellipsoid;
-  const offset = subtract(point, ellipsoid.center);
-  const along = dot(offset, ellipsoid.lengthAxis) / halfLength;
-  const taperFactor = 1 + belly.taper * clamp(along, -TAPER_LIMIT, TAPER_LIMIT);
+  const offset = subtractVectors(point, ellipsoid.center);
+  const along = getDotProduct(offset, ellipsoid.lengthAxis) / halfLength;
+  const taperFactor = 1 + belly.taper * clampNumber(along, -TAPER_LIMIT, TAPER_LIMIT);
   const halfWidth = belly.halfWidth * taperFactor;
   const halfThickness = belly.halfThickness * taperFactor;
-  const across = dot(offset, ellipsoid.widthAxis) / halfWidth;
-  const through = dot(offset, ellipsoid.thicknessAxis) / halfThickness;
+  const across = getDotProduct(offset, ellipsoid.widthAxis) / halfWidth;
+  const through = getDotProduct(offset, ellipsoid.thicknessAxis) / halfThickness;
   const norm = getNorm(along, across, through);
   if (norm === 0) return -Math.min(halfLength, halfWidth, halfThickness);
   const gradientNorm = getNorm(along / halfLength, across / halfWidth, through / halfThickness);

@@ -1,5 +1,5 @@
 import type { Digit } from '../anatomy/types';
-import { interpolate } from '../math/scalar';
+import { interpolateNumbers } from '../math/scalar';
 import { getDistance, interpolateVectors, projectOntoSegment, type Vector } from '../math/vector';
 
 function getCapsuleDistance(
@@ -11,7 +11,7 @@ function getCapsuleDistance(
 ): number {
   const fraction = projectOntoSegment(point, start, end);
   const axisDistance = getDistance(point, interpolateVectors(start, end, fraction));
-  return axisDistance - interpolate(startRadius, endRadius, fraction);
+  return axisDistance - interpolateNumbers(startRadius, endRadius, fraction);
 }
 
 /** Uses a plain minimum, because blending would web adjacent digits together. */

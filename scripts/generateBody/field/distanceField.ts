@@ -1,5 +1,6 @@
-import { clamp } from '../math/scalar';
-import { addScaled, getLength, normalize, type Vector } from '../math/vector';
+import { clampNumber } from '@/utils/math';
+
+import { addScaled, getLength, normalizeVector, type Vector } from '../math/vector';
 
 /** Approximate signed distance to a surface in centimeters, negative inside. */
 export type DistanceField = (point: Vector) => number;
@@ -18,7 +19,7 @@ function getGradient(field: DistanceField, [x, y, z]: Vector): Vector {
 }
 
 export function getSurfaceNormal(field: DistanceField, point: Vector): Vector {
-  return normalize(getGradient(field, point));
+  return normalizeVector(getGradient(field, point));
 }
 
 /** Moves `point` toward the zero set of `field` with `stepCount` Newton steps. */
@@ -26,8 +27,12 @@ export function projectOntoSurface(field: DistanceField, point: Vector, stepCoun
   let projected = point;
   for (let step = 0; step < stepCount; step++) {
     const gradient = getGradient(field, projected);
-    const offset = clamp(field(projected) / getLength(gradient), -MAX_NEWTON_STEP, MAX_NEWTON_STEP);
-    projected = addScaled(projected, normalize(gradient), -offset);
+    const offset = clampNumber(
+      field(projected) / getLength(gradient),
+      -MAX_NEWTON_STEP,
+      MAX_NEWTON_STEP,
+    );
+    projected = addScaled(projected, normalizeVector(gradient), -offset);
   }
   return projected;
 }

@@ -1,7 +1,9 @@
+import { clampNumber } from '@/utils/math';
+
 import type { LoftSection } from '../anatomy/types';
 import { getItem } from '../collections';
 import type { DistanceField } from './distanceField';
-import { clamp, interpolateHermite, smoothMax } from '../math/scalar';
+import { interpolateHermite, smoothMax } from '../math/scalar';
 import type { Vector } from '../math/vector';
 
 const SAMPLE_SPACING = 0.05;
@@ -30,7 +32,7 @@ function getSlope(sections: readonly LoftSection[], index: number, column: numbe
 }
 
 function interpolateSections(sections: readonly LoftSection[], station: number): Superellipse {
-  const index = clamp(
+  const index = clampNumber(
     sections.findLastIndex((section) => section[0] <= station),
     0,
     sections.length - 2,
@@ -76,7 +78,7 @@ export function createLoft(sections: readonly LoftSection[]): Loft {
 
   function getSample(station: number): Superellipse {
     const index = Math.round((station - firstStation) / SAMPLE_SPACING);
-    return getItem(samples, clamp(index, 0, lastIndex));
+    return getItem(samples, clampNumber(index, 0, lastIndex));
   }
 
   function getDistance([x, station, z]: Vector): number {

@@ -1,8 +1,4 @@
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateNumbers(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 

@@ -1,16 +1,16 @@
-import { clamp } from './scalar';
+import { clampNumber } from '@/utils/math';
 
 export type Vector = readonly [x: number, y: number, z: number];
 
-export function add(a: Vector, b: Vector): Vector {
+export function addVectors(a: Vector, b: Vector): Vector {
   return [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
 }
 
-export function subtract(a: Vector, b: Vector): Vector {
+export function subtractVectors(a: Vector, b: Vector): Vector {
   return [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
 }
 
-export function scale(vector: Vector, factor: number): Vector {
+export function scaleVector(vector: Vector, factor: number): Vector {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
@@ -22,11 +22,11 @@ export function addScaled(origin: Vector, direction: Vector, factor: number): Ve
   ];
 }
 
-export function dot(a: Vector, b: Vector): number {
+export function getDotProduct(a: Vector, b: Vector): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 
-export function cross(a: Vector, b: Vector): Vector {
+export function getCrossProduct(a: Vector, b: Vector): Vector {
   return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
@@ -43,22 +43,26 @@ export function getDistance(a: Vector, b: Vector): number {
   return getNorm(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 }
 
-export function normalize(vector: Vector): Vector {
+export function normalizeVector(vector: Vector): Vector {
   const length = getLength(vector);
   if (!(length > 0)) throw new Error(`Cannot normalize a vector of length ${length}.`);
-  return scale(vector, 1 / length);
+  return scaleVector(vector, 1 / length);
 }
 
 export function interpolateVectors(start: Vector, end: Vector, fraction: number): Vector {
-  return addScaled(start, subtract(end, start), fraction);
+  return addScaled(start, subtractVectors(end, start), fraction);
 }
 
 export function getMean(vectors: readonly Vector[]): Vector {
-  return scale(vectors.reduce(add), 1 / vectors.length);
+  return scaleVector(vectors.reduce(addVectors), 1 / vectors.length);
 }
 
 /** Returns the fraction, from 0 at `start` to 1 at `end`, of the point nearest to `point`. */
 export function projectOntoSegment(point: Vector, start: Vector, end: Vector): number {
-  const chord = subtract(end, start);
-  return clamp(dot(subtract(point, start), chord) / dot(chord, chord), 0, 1);
+  const chord = subtractVectors(end, start);
+  return clampNumber(
+    getDotProduct(subtractVectors(point, start), chord) / getDotProduct(chord, chord),
+    0,
+    1,
+  );
 }

@@ -1,12 +1,12 @@
 import type { Panel } from '../anatomy/types';
 import { getValue } from '../collections';
 import {
-  add,
+  addVectors,
   addScaled,
-  cross,
+  getCrossProduct,
   getDistance,
-  normalize,
-  subtract,
+  normalizeVector,
+  subtractVectors,
   type Vector,
 } from '../math/vector';
 import {
@@ -58,9 +58,10 @@ function accumulateNormals(
   const sums = new Map<ReliefVertex, Vector>();
   for (const triangle of triangles) {
     const normal = getNormal(triangle);
-    for (const vertex of triangle) sums.set(vertex, add(sums.get(vertex) ?? [0, 0, 0], normal));
+    for (const vertex of triangle)
+      sums.set(vertex, addVectors(sums.get(vertex) ?? [0, 0, 0], normal));
   }
-  for (const [vertex, sum] of sums) vertex.normal = normalize(sum);
+  for (const [vertex, sum] of sums) vertex.normal = normalizeVector(sum);
 }
 
 function raisePanel(panel: Panel, { triangles, border }: ClippedRegion): Triangle<ReliefVertex>[] {
@@ -76,10 +77,13 @@ function raisePanel(panel: Panel, { triangles, border }: ClippedRegion): Triangl
     };
   });
   accumulateNormals(raised, ([a, b, c]) =>
-    cross(subtract(b.position, a.position), subtract(c.position, a.position)),
+    getCrossProduct(
+      subtractVectors(b.position, a.position),
+      subtractVectors(c.position, a.position),
+    ),
   );
   // The second pass smooths the noise from the thin triangles along the border.
-  accumulateNormals(raised, ([a, b, c]) => add(add(a.normal, b.normal), c.normal));
+  accumulateNormals(raised, ([a, b, c]) => addVectors(addVectors(a.normal, b.normal), c.normal));
   return raised;
 }
 

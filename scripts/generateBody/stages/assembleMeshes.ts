@@ -1,6 +1,6 @@
 import { MUSCLES } from '@/models/muscle';
 
-import { normalize, type Vector } from '../math/vector';
+import { normalizeVector, type Vector } from '../math/vector';
 import { type BakedVertex, mapVertices, type Region, type Triangle } from '../mesh';
 
 const NEUTRAL_MESH_NAME = 'body';
@@ -15,7 +15,7 @@ function isOnMidline(vertex: BakedVertex): boolean {
 }
 
 function alignWithMidline(vertex: BakedVertex): BakedVertex {
-  return { ...vertex, normal: normalize([0, vertex.normal[1], vertex.normal[2]]) };
+  return { ...vertex, normal: normalizeVector([0, vertex.normal[1], vertex.normal[2]]) };
 }
 
 function reflectVector([x, y, z]: Vector): Vector {

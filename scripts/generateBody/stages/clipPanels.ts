@@ -1,6 +1,8 @@
+import { clampNumber } from '@/utils/math';
+
 import { getCyclicItem, getOrCreate } from '../collections';
-import { clamp, interpolate } from '../math/scalar';
-import { interpolateVectors, normalize } from '../math/vector';
+import { interpolateNumbers } from '../math/scalar';
+import { interpolateVectors, normalizeVector } from '../math/vector';
 import type { Edge, Region, SurfaceVertex, Triangle } from '../mesh';
 import { getDepth, type PanelField } from './computePanelFields';
 
@@ -24,18 +26,21 @@ function createCrossing(
   laterFields: readonly PanelField[],
 ): SurfaceVertex {
   const startDepth = getDepth(field, start);
-  const fraction = clamp(
+  const fraction = clampNumber(
     startDepth / (startDepth - getDepth(field, end)),
     MIN_CROSSING_FRACTION,
     1 - MIN_CROSSING_FRACTION,
   );
   const crossing = {
     position: interpolateVectors(start.position, end.position, fraction),
-    normal: normalize(interpolateVectors(start.normal, end.normal, fraction)),
+    normal: normalizeVector(interpolateVectors(start.normal, end.normal, fraction)),
   };
   for (const later of laterFields) {
     if (!later.depths.has(start) && !later.depths.has(end)) continue;
-    later.depths.set(crossing, interpolate(getDepth(later, start), getDepth(later, end), fraction));
+    later.depths.set(
+      crossing,
+      interpolateNumbers(getDepth(later, start), getDepth(later, end), fraction),
+    );
   }
   return crossing;
 }

@@ -1,6 +1,14 @@
+import { clampNumber } from '@/utils/math';
+
 import type { DistanceField } from '../field/distanceField';
-import { clamp, interpolate } from '../math/scalar';
-import { addScaled, cross, normalize, scale, type Vector } from '../math/vector';
+import { interpolateNumbers } from '../math/scalar';
+import {
+  addScaled,
+  getCrossProduct,
+  normalizeVector,
+  scaleVector,
+  type Vector,
+} from '../math/vector';
 import type { SurfaceVertex } from '../mesh';
 
 const DIRECTION_COUNT = 32;
@@ -15,13 +23,15 @@ const JAW_HEIGHT = 4;
 
 /** Cosine-weighted directions on the hemisphere around `normal`. */
 function listDirections(normal: Vector): Vector[] {
-  const tangent = normalize(cross(normal, Math.abs(normal[1]) < 0.9 ? [0, 1, 0] : [1, 0, 0]));
-  const bitangent = cross(normal, tangent);
+  const tangent = normalizeVector(
+    getCrossProduct(normal, Math.abs(normal[1]) < 0.9 ? [0, 1, 0] : [1, 0, 0]),
+  );
+  const bitangent = getCrossProduct(normal, tangent);
   return Array.from({ length: DIRECTION_COUNT }, (_, index) => {
     const areaFraction = (index + 0.5) / DIRECTION_COUNT;
     const radius = Math.sqrt(areaFraction);
     const angle = index * GOLDEN_ANGLE;
-    const axial = scale(normal, Math.sqrt(1 - areaFraction));
+    const axial = scaleVector(normal, Math.sqrt(1 - areaFraction));
     const tilted = addScaled(axial, tangent, radius * Math.cos(angle));
     return addScaled(tilted, bitangent, radius * Math.sin(angle));
   });
@@ -32,7 +42,7 @@ function getVisibility(field: DistanceField, origin: Vector, direction: Vector):
   const fractions = SAMPLE_DISTANCES.map(
     (distance) => 0.5 + field(addScaled(origin, direction, distance)) / (0.5 * distance),
   );
-  return clamp(Math.min(...fractions), 0, 1);
+  return clampNumber(Math.min(...fractions), 0, 1);
 }
 
 /** Returns the ambient brightness at `vertex`, which is 1 where nothing occludes it. */
@@ -41,7 +51,7 @@ export function computeOcclusion(field: DistanceField, vertex: SurfaceVertex): n
   for (const direction of listDirections(vertex.normal)) {
     visibility += getVisibility(field, vertex.position, direction) / DIRECTION_COUNT;
   }
-  const headFraction = clamp((vertex.position[1] - CHIN_Y) / JAW_HEIGHT, 0, 1);
-  const minBrightness = interpolate(BODY_MIN_BRIGHTNESS, HEAD_MIN_BRIGHTNESS, headFraction);
-  return interpolate(minBrightness, 1, visibility ** CONTRAST_EXPONENT);
+  const headFraction = clampNumber((vertex.position[1] - CHIN_Y) / JAW_HEIGHT, 0, 1);
+  const minBrightness = interpolateNumbers(BODY_MIN_BRIGHTNESS, HEAD_MIN_BRIGHTNESS, headFraction);
+  return interpolateNumbers(minBrightness, 1, visibility ** CONTRAST_EXPONENT);
 }

@@ -2,11 +2,11 @@ import type { Panel } from '../anatomy/types';
 import { getValue } from '../collections';
 import { smoothMin } from '../math/scalar';
 import {
-  dot,
+  getDotProduct,
   getDistance,
   interpolateVectors,
   projectOntoSegment,
-  subtract,
+  subtractVectors,
   type Vector,
 } from '../math/vector';
 import { findNeighbors, type SurfaceVertex, type Triangle } from '../mesh';
@@ -43,7 +43,8 @@ function getOutlineDepth({ segments }: Outline, point: Vector): number {
     nearestDistance = Math.min(nearestDistance, distance);
     // A weighted sum, because the nearest segment alone gives the wrong side at sharp corners.
     const squaredDistance = distance * distance;
-    side += dot(subtract(point, start), inward) / (squaredDistance * squaredDistance);
+    side +=
+      getDotProduct(subtractVectors(point, start), inward) / (squaredDistance * squaredDistance);
   }
   return side > 0 ? nearestDistance : -nearestDistance;
 }

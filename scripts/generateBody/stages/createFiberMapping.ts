@@ -1,14 +1,15 @@
+import { clampNumber } from '@/utils/math';
+
 import { ARM_DISTAL } from '../anatomy/frames';
 import type { Panel } from '../anatomy/types';
-import { clamp } from '../math/scalar';
 import {
   addScaled,
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getDistance,
   getMean,
-  normalize,
-  subtract,
+  normalizeVector,
+  subtractVectors,
   type Vector,
 } from '../math/vector';
 import type { SurfaceVertex } from '../mesh';
@@ -26,7 +27,7 @@ function getDefaultPole(center: Vector): Vector {
 }
 
 function toTextureCoordinate(offset: number): number {
-  return clamp(0.5 + offset / TEXTURE_SPAN, 0, 1);
+  return clampNumber(0.5 + offset / TEXTURE_SPAN, 0, 1);
 }
 
 /** Maps positions to polar coordinates around the fiber pole: u crosses the fibers, v follows. */
@@ -38,9 +39,11 @@ export function createFiberMapping(
   const meanNormal = getMean(vertices.map((vertex) => vertex.normal));
   const pole = panel.fiberPole ?? getDefaultPole(center);
   const radius = getDistance(center, pole);
-  const sideAxis = normalize(cross(meanNormal, subtract(center, pole)));
+  const sideAxis = normalizeVector(getCrossProduct(meanNormal, subtractVectors(center, pole)));
   return (position) => {
-    const angle = Math.asin(dot(normalize(subtract(position, pole)), sideAxis));
+    const angle = Math.asin(
+      getDotProduct(normalizeVector(subtractVectors(position, pole)), sideAxis),
+    );
     return [
       toTextureCoordinate(angle * radius),
       toTextureCoordinate(getDistance(position, pole) - radius),

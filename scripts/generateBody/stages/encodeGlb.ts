@@ -8,7 +8,7 @@ import {
 } from '@gltf-transform/core';
 import { KHRMeshQuantization } from '@gltf-transform/extensions';
 
-import { scale } from '../math/vector';
+import { scaleVector } from '../math/vector';
 import { toIndexed } from '../mesh';
 import type { NamedMesh } from './assembleMeshes';
 
@@ -29,7 +29,7 @@ function createPrimitive(document: Document, { triangles }: NamedMesh): Primitiv
 
   const { vertices, indices } = toIndexed(triangles);
   const positions = new Float32Array(
-    vertices.flatMap(({ position }) => scale(position, METERS_PER_CENTIMETER)),
+    vertices.flatMap(({ position }) => scaleVector(position, METERS_PER_CENTIMETER)),
   );
   const normals = new Int16Array(
     vertices.flatMap(({ normal }) => quantizeValues(normal, INT16_MAX)),

@@ -5,14 +5,14 @@ import { getBodyDistance } from '../field/body';
 import { getSurfaceNormal, projectOntoSurface } from '../field/distanceField';
 import { interpolateHermite } from '../math/scalar';
 import {
-  add,
-  cross,
-  dot,
+  addVectors,
+  getCrossProduct,
+  getDotProduct,
   getLength,
   getMean,
-  normalize,
-  scale,
-  subtract,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
   type Vector,
 } from '../math/vector';
 
@@ -57,15 +57,19 @@ function findKnots(panel: Panel): Knot[] {
 function getTangent(knots: readonly Knot[], index: number, chord: Vector): Vector {
   const { position, isCorner } = getCyclicItem(knots, index);
   if (isCorner) return chord;
-  const incoming = normalize(subtract(position, getCyclicItem(knots, index - 1).position));
-  const outgoing = normalize(subtract(getCyclicItem(knots, index + 1).position, position));
-  return scale(normalize(add(incoming, outgoing)), getLength(chord));
+  const incoming = normalizeVector(
+    subtractVectors(position, getCyclicItem(knots, index - 1).position),
+  );
+  const outgoing = normalizeVector(
+    subtractVectors(getCyclicItem(knots, index + 1).position, position),
+  );
+  return scaleVector(normalizeVector(addVectors(incoming, outgoing)), getLength(chord));
 }
 
 function sampleSpan(knots: readonly Knot[], index: number): Vector[] {
   const start = getCyclicItem(knots, index).position;
   const end = getCyclicItem(knots, index + 1).position;
-  const chord = subtract(end, start);
+  const chord = subtractVectors(end, start);
   const startTangent = getTangent(knots, index, chord);
   const endTangent = getTangent(knots, index + 1, chord);
   const sampleCount = Math.ceil(getLength(chord) / SAMPLE_SPACING);
@@ -87,16 +91,19 @@ function smoothLoop(points: readonly Vector[]): Vector[] {
 function createSegments(points: readonly Vector[], centroid: Vector): OutlineSegment[] {
   const segments = points.map((start, index) => {
     const end = getCyclicItem(points, index + 1);
-    const inward = cross(getSurfaceNormal(getBodyDistance, start), subtract(end, start));
+    const inward = getCrossProduct(
+      getSurfaceNormal(getBodyDistance, start),
+      subtractVectors(end, start),
+    );
     return { start, end, inward };
   });
   // The tables may list an outline in either direction.
   const winding = segments.reduce(
-    (sum, { start, inward }) => sum + dot(inward, subtract(centroid, start)),
+    (sum, { start, inward }) => sum + getDotProduct(inward, subtractVectors(centroid, start)),
     0,
   );
   if (winding > 0) return segments;
-  return segments.map((segment) => ({ ...segment, inward: scale(segment.inward, -1) }));
+  return segments.map((segment) => ({ ...segment, inward: scaleVector(segment.inward, -1) }));
 }
 
 /** Joins the control points of `panel` into a closed spline on the surface. */

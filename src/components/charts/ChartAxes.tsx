@@ -21,8 +21,8 @@ export function getYAxisWidth(labelTexts: readonly string[]): number {
   return CHARACTER_WIDTH * Math.max(MIN_Y_LABEL_LENGTH, ...labelTexts.map((text) => text.length));
 }
 
-/** An end label gives way to a neighbour within its width, such as "Now" near an edge. */
-function isCrowdedEndLabel(labels: readonly AxisLabel[], index: number): boolean {
+/** Whether `index` is an end label with a neighbour closer than its own width. */
+function isOverlappingEndLabel(labels: readonly AxisLabel[], index: number): boolean {
   if (index > 0 && index < labels.length - 1) return false;
   const label = labels[index];
   const neighbor = labels[index === 0 ? 1 : index - 1];
@@ -57,7 +57,7 @@ export function ChartAxes({ xLabels, yLabels, plotWidth }: ChartAxesProps): Reac
         <AxisText key={offset} text={text} style={{ right: 0, top: offset - LABEL_HEIGHT / 2 }} />
       ))}
       {xLabels.map(({ text, offset }, index) => {
-        if (isCrowdedEndLabel(xLabels, index)) return null;
+        if (isOverlappingEndLabel(xLabels, index)) return null;
         // The margin holds a label of wide digits, such as "100", at the largest font scale.
         const width = text.length * CHARACTER_WIDTH + spacing.sm;
         let style: TextStyle = { left: offset - width / 2, textAlign: 'center' };

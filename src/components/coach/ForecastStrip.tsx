@@ -19,7 +19,7 @@ import { clampNumber } from '@/utils/math';
 
 const BAR_HEIGHT = 76;
 const LABEL_WIDTH = 64;
-/** The scores that a bar's full height spans at least, so that 3 points do not look like a collapse. */
+/** The minimum score range of the full bar height, so that a small change is not exaggerated. */
 const MIN_SCORE_SPAN = 40;
 const MIN_BAR_SHARE = 0.15;
 const AXIS_INTERVAL_COUNT = 4;

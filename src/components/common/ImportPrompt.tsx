@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListCard, ListRow } from '@/components/ui';
 
-/** Offers the CSV import wherever an empty history leaves a screen bare. */
+/** Offers the CSV import on the screens that are empty without a history. */
 export function ImportPrompt(): ReactElement {
   const navigation = useNavigation();
   return (

@@ -27,7 +27,6 @@ function RegionList({
   );
 }
 
-/** Selects a set of muscles. */
 export function MusclePicker({
   value,
   onChange,

@@ -50,7 +50,9 @@ export function SummaryCard({
   areDatesKnown = true,
 }: SummaryCardProps): ReactElement {
   const { sessionCount, setCount, dateRange, mergedSessionCount, duplicateSessionCount } = summary;
-  const lostRowCount = sumValues(WARNING_REASONS.map((reason) => summary.skippedRowCounts[reason]));
+  const faultyRowCount = sumValues(
+    WARNING_REASONS.map((reason) => summary.skippedRowCounts[reason]),
+  );
   return (
     <Card>
       <Row gap="md">
@@ -86,11 +88,11 @@ export function SummaryCard({
           text={`${formatCount(duplicateSessionCount, 'session')} already in Tonus, left out`}
         />
       )}
-      {lostRowCount > 0 && areDatesKnown && (
+      {faultyRowCount > 0 && areDatesKnown && (
         <Fact
           icon="alert-outline"
           color="amber"
-          text={`${formatCount(lostRowCount, 'faulty row')} left out`}
+          text={`${formatCount(faultyRowCount, 'faulty row')} left out`}
         />
       )}
     </Card>

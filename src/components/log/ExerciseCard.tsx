@@ -107,7 +107,7 @@ export const ExerciseCard = memo(function ExerciseCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
-  // As tall as the badge, so that the steppers stay put when a PR comes into reach.
+  // As tall as the badge, so that the steppers do not move when the PR badge appears.
   titleRow: { minHeight: sizes.touchTarget - spacing.lg },
   actions: { marginRight: -spacing.md },
 });

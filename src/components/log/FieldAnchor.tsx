@@ -40,7 +40,7 @@ export function useFieldScroll(): FieldScroll {
   return fieldScroll;
 }
 
-/** Marks where the field `fieldId` is, for `scrollToField`. */
+/** Registers the view of `fieldId` for `scrollToField`. */
 export function FieldAnchor({ fieldId, ...props }: ViewProps & { fieldId: string }): ReactElement {
   const anchorViews = use(AnchorContext);
   return (

@@ -93,7 +93,7 @@ export const SetRow = memo(function SetRow({
 });
 
 const styles = StyleSheet.create({
-  // Borrows from the card's padding, so that each of the seven targets is wide enough.
+  // Extends into the card's padding, so that each of the seven targets is wide enough.
   row: { marginHorizontal: -spacing.sm },
   weight: { flex: 1.12, minWidth: MIN_STEPPER_WIDTH },
   reps: { flex: 1, minWidth: MIN_STEPPER_WIDTH },

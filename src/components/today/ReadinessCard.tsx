@@ -18,7 +18,7 @@ import { ContributorSheet } from './ContributorSheet';
 import { ReadinessSummary } from './ReadinessSummary';
 import { describeContributor } from './contributorText';
 
-/** Keeps the bars of a quiet day short. */
+/** The minimum scale, so that a small component does not fill its bar. */
 const MIN_SCALE_POINTS = 16;
 
 function ModifierList({ modifiers }: { modifiers: readonly Modifier[] }): ReactElement {

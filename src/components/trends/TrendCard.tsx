@@ -9,22 +9,22 @@ import { capitalizeText, formatRelativeDate } from '@/utils/format';
 import { TrendChart } from './TrendChart';
 import { TrendFigure } from './TrendFigure';
 import { METRIC_DEFINITIONS } from './metricDefinitions';
-import { describeSeries, describeStanding } from './trendText';
+import { describeSeries, describeRangePosition } from './trendText';
 
 const CHART_HEIGHT = 128;
 /** From this range on, daily values are too dense to show a direction without their average. */
 export const MIN_AVERAGED_DAYS = 60;
 
 function LatestValue({ series, day }: { series: TrendSeries; day: RecordedDay }): ReactElement {
-  const standing = describeStanding(series.metric, day);
+  const position = describeRangePosition(series.metric, day);
   return (
     <Row justify="space-between" isWrapping>
       <TrendFigure metric={series.metric} value={day.value} />
       <Text
-        variant={standing.color === 'textSecondary' ? 'detail' : 'detailStrong'}
-        color={standing.color}
+        variant={position.color === 'textSecondary' ? 'detail' : 'detailStrong'}
+        color={position.color}
       >
-        {standing.label}
+        {position.label}
       </Text>
     </Row>
   );

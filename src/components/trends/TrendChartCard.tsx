@@ -10,7 +10,12 @@ import { ChartLegend } from './ChartLegend';
 import { ReadoutRow } from './ReadoutRow';
 import { TrendChart } from './TrendChart';
 import { TrendFigure } from './TrendFigure';
-import { describeDay, describeStanding, formatTrendRange, formatTrendValue } from './trendText';
+import {
+  describeDay,
+  describeRangePosition,
+  formatTrendRange,
+  formatTrendValue,
+} from './trendText';
 
 interface TrendChartCardProps {
   series: TrendSeries;
@@ -26,7 +31,7 @@ export function TrendChartCard({ series, latestDay }: TrendChartCardProps): Reac
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const selectedIndex = recordedDays.findIndex(({ date }) => date === selectedDate);
   const day = recordedDays[selectedIndex] ?? latestDay;
-  const standing = describeStanding(metric, day);
+  const position = describeRangePosition(metric, day);
   const rangeLabel = metric === 'acwr' ? 'Steady range' : 'Your range';
 
   return (
@@ -36,8 +41,8 @@ export function TrendChartCard({ series, latestDay }: TrendChartCardProps): Reac
           {recordedDays.length > 1 && <Text variant="detail">Drag to read a day</Text>}
         </CardHeader>
         <TrendFigure metric={metric} value={day.value} variant="display" />
-        <Text variant="label" color={standing.color}>
-          {standing.label}
+        <Text variant="label" color={position.color}>
+          {position.label}
         </Text>
       </Stack>
       <TrendChart

@@ -9,11 +9,11 @@ interface MetricDefinition {
   title: string;
   unit?: string;
   articleId: ArticleId;
-  /** In chart units. Keeps everyday variation from looking like a collapse. */
+  /** In chart units. Keeps ordinary variation from filling the y axis. */
   minYSpan: number;
-  /** A standing without a tone is neither good nor bad. */
+  /** A position without a tone is neither good nor bad. */
   tones: { below?: Tone; above?: Tone };
-  /** What a value in each standing means. */
+  /** What a value in each position means. */
   meanings: Record<'below' | 'within' | 'above', string>;
   /** Says what fills the chart. */
   emptyMessage: string;

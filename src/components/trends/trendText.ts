@@ -1,5 +1,9 @@
 import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
-import { calculateStatistics, getFractionDigits, getStanding } from '@/domain/trends/trendSeries';
+import {
+  calculateStatistics,
+  getFractionDigits,
+  getRangePosition,
+} from '@/domain/trends/trendSeries';
 import type { LocalDate } from '@/models/time';
 import type { RecordedDay, TrendMetric, TrendSeries, ValueRange } from '@/models/trend';
 import type { ColorName } from '@/theme/tokens';
@@ -45,20 +49,20 @@ function getRangeName(metric: TrendMetric): string {
   return metric === 'acwr' ? 'the steady range' : 'your range';
 }
 
-export function describeStanding(
+export function describeRangePosition(
   metric: TrendMetric,
   day: RecordedDay,
 ): { label: string; color: ColorName } {
-  const standing = getStanding(metric, day);
-  if (standing === 'restDay') return { label: 'Rest day', color: 'textSecondary' };
-  if (standing === 'calibrating')
+  const position = getRangePosition(metric, day);
+  if (position === 'restDay') return { label: 'Rest day', color: 'textSecondary' };
+  if (position === 'calibrating')
     return {
       label: `Calibrating · ${day.baselineDayCount} of ${MIN_BASELINE_DAYS} days`,
       color: 'textSecondary',
     };
-  const tone = standing === 'within' ? undefined : METRIC_DEFINITIONS[metric].tones[standing];
+  const tone = position === 'within' ? undefined : METRIC_DEFINITIONS[metric].tones[position];
   return {
-    label: `${capitalizeText(standing)} ${getRangeName(metric)}`,
+    label: `${capitalizeText(position)} ${getRangeName(metric)}`,
     color: tone ?? 'textSecondary',
   };
 }
@@ -66,7 +70,7 @@ export function describeStanding(
 /** Returns, for example, "Today: 68 ms. Above your range." */
 export function describeDay(metric: TrendMetric, day: RecordedDay, today: LocalDate): string {
   const dateText = capitalizeText(formatRelativeDate(day.date, today));
-  return `${dateText}: ${formatTrendValue(metric, day.value)}. ${describeStanding(metric, day).label}.`;
+  return `${dateText}: ${formatTrendValue(metric, day.value)}. ${describeRangePosition(metric, day).label}.`;
 }
 
 /** Returns the spoken summary of a chart. */
@@ -86,14 +90,14 @@ export function describeSeries({ metric, range, days, recordedDays }: TrendSerie
 
 /** Says in plain words what the value of `day` means. */
 export function explainDay(metric: TrendMetric, day: RecordedDay, today: LocalDate): string {
-  const standing = getStanding(metric, day);
+  const position = getRangePosition(metric, day);
   const { title, meanings } = METRIC_DEFINITIONS[metric];
   const isRecent = ['today', 'yesterday'].includes(formatRelativeDate(day.date, today));
   const dateText = `${isRecent ? '' : 'on '}${formatRelativeDate(day.date, today)}`;
-  if (standing === 'restDay')
+  if (position === 'restDay')
     return `You rested ${dateText}. Rest days count as zero, so the average shows your overall workload.`;
   const opening = `${title} was ${formatTrendValue(metric, day.value)} ${dateText}.`;
-  if (standing === 'calibrating')
+  if (position === 'calibrating')
     return `${opening} Tonus needs ${MIN_BASELINE_DAYS} earlier days to know what is usual for you, and has ${day.baselineDayCount}.`;
-  return `${opening} ${meanings[standing]}`;
+  return `${opening} ${meanings[position]}`;
 }

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` in place of Android's Back action while `isEnabled`. The latest enabled wins. */
 export function useBackHandler(onBack: () => void, isEnabled = true): void {
-  // An effect event, because subscribing again on a re-render would overtake an open sheet.
+  // An effect event, because subscribing again on a re-render would take precedence over an open sheet.
   const handleBack = useEffectEvent(() => {
     onBack();
     return true;

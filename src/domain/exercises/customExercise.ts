@@ -10,8 +10,8 @@ export function findNameError(
 ): string | undefined {
   const result = exerciseNameSchema.safeParse(name);
   if (!result.success) return result.error.issues[0]?.message;
-  const owner = index.findByName(result.data);
-  if (!owner || owner.id === exerciseId) return undefined;
+  const existing = index.findByName(result.data);
+  if (!existing || existing.id === exerciseId) return undefined;
   const advice = exerciseId === undefined ? 'log that exercise' : 'merge the two';
-  return `That name already belongs to “${owner.name}”. Choose another, or ${advice}.`;
+  return `That name already belongs to “${existing.name}”. Choose another, or ${advice}.`;
 }

@@ -24,7 +24,7 @@ const DELIMITERS = [',', ';', '\t'];
 const SPACED_DELIMITERS = [', ', '; '];
 /** Leaves room for a title or export details above the header. */
 const HEADER_SEARCH = { lineCount: 20, characterCount: 20_000 };
-/** Fewer known column names than this are a coincidence. */
+/** A line with fewer known column names is not a header. */
 const MIN_KNOWN_COLUMN_COUNT = 4;
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';

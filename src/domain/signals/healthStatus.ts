@@ -1,7 +1,7 @@
 import type { HealthStatus, SyncRecord } from '@/models/healthSync';
 import { DAY_MS } from '@/utils/time';
 
-/** A worn watch writes something every day, so a silent week means that no data arrives. */
+/** A worn watch writes something every day, so 7 days without a record mean that no data arrives. */
 const NO_DATA_AFTER_MS = 7 * DAY_MS;
 
 export function getHealthStatus(record: SyncRecord, isAuthorized: boolean): HealthStatus {

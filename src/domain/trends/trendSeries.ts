@@ -2,7 +2,7 @@ import { ACWR_FRACTION_DIGITS } from '@/domain/training/workload';
 import type { DateRange, LocalDate } from '@/models/time';
 import type {
   RecordedDay,
-  Standing,
+  RangePosition,
   TrendDay,
   TrendMetric,
   TrendSeries,
@@ -59,7 +59,10 @@ export function buildTrendSeries(
 }
 
 /** Compares the values as they are displayed. */
-export function getStanding(metric: TrendMetric, { value, personalRange }: RecordedDay): Standing {
+export function getRangePosition(
+  metric: TrendMetric,
+  { value, personalRange }: RecordedDay,
+): RangePosition {
   if (metric === 'load' && value === 0) return 'restDay';
   if (!personalRange) return 'calibrating';
   const digits = getFractionDigits(metric);

@@ -16,7 +16,7 @@ const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 const CHUNK_LENGTH = 200_000;
 
 /**
- * Returns the index of the first row in which a stray quotation mark swallowed the following rows.
+ * Returns the index of the first row whose unclosed quotation mark spans the following rows.
  * One that stays within its line is an inch mark, and the cell is intact.
  */
 function findUnclosedQuoteIndex({ data, errors }: Papa.ParseResult<string[]>): number | undefined {

@@ -27,8 +27,8 @@ interface LinkOptions extends WorkoutSessionOptions {
 
 const MAX_WORKOUT_MS = SESSION_LIMITS.durationMin.max * MINUTE_MS;
 
-/** Returns the workouts that `session` takes over: the chosen one first, then those it overlaps. */
-async function readAbsorbedWorkouts(
+/** Returns the workouts to merge into `session`: the chosen one first, then those it overlaps. */
+async function readWorkoutsToMerge(
   sql: Sql,
   session: Session,
   { stored, detachedWorkoutIds }: LinkOptions,
@@ -51,7 +51,7 @@ async function readAbsorbedWorkouts(
 }
 
 /** Makes the workouts of `sessionId` sessions of their own again; copies share one. */
-async function releaseWorkouts(sql: Sql, sessionId: string, options: LinkOptions): Promise<void> {
+async function detachWorkouts(sql: Sql, sessionId: string, options: LinkOptions): Promise<void> {
   const { now, birthYear, createId } = options;
   const sessions = new Map<string, Session>();
   const workouts = (await selectLinkedWorkouts(sql, sessionId)).map((workout) => {
@@ -67,7 +67,7 @@ async function releaseWorkouts(sql: Sql, sessionId: string, options: LinkOptions
 
 /**
  * Writes `session` so that every workout still counts exactly once: the session replaces the
- * imported sessions of the workouts that it absorbs, and a detached workout gets its own back.
+ * imported sessions of its merged workouts, and a detached workout gets a new session.
  */
 export async function upsertSessionWithWorkouts(
   sql: Sql,
@@ -76,16 +76,15 @@ export async function upsertSessionWithWorkouts(
 ): Promise<Session> {
   const storedWorkoutId = options.stored?.healthWorkoutId ?? null;
   const isLinkKept = session.healthWorkoutId === storedWorkoutId;
-  const absorbedWorkouts = await readAbsorbedWorkouts(sql, session, options);
-  if (storedWorkoutId !== null && !isLinkKept) await releaseWorkouts(sql, session.id, options);
+  const mergedWorkouts = await readWorkoutsToMerge(sql, session, options);
+  if (storedWorkoutId !== null && !isLinkKept) await detachWorkouts(sql, session.id, options);
 
-  // A new link comes only from absorption, so it never names a workout of another session.
+  // A new link comes only from a merge, so it never names a workout of another session.
   let linked: Session = { ...session, healthWorkoutId: isLinkKept ? storedWorkoutId : null };
-  for (const workout of absorbedWorkouts)
-    linked = attachWorkout(linked, workout, options.birthYear);
+  for (const workout of mergedWorkouts) linked = attachWorkout(linked, workout, options.birthYear);
 
   await upsertSessions(sql, [linked]);
-  const absorbedSessionIds = absorbedWorkouts.map(({ sessionId }) => sessionId);
-  await replaceWorkoutSessions(sql, absorbedSessionIds, linked.id);
+  const mergedSessionIds = mergedWorkouts.map(({ sessionId }) => sessionId);
+  await replaceWorkoutSessions(sql, mergedSessionIds, linked.id);
   return linked;
 }

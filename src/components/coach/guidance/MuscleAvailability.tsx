@@ -64,7 +64,7 @@ function ReadyMuscleList({ muscles }: { muscles: readonly Muscle[] }): ReactElem
   );
 }
 
-/** Only a training day invites the user to build a session. */
+/** The muscles are selectable only if `isTrainingDay`. */
 export function ReadyMusclesCard({
   snapshot,
   isTrainingDay,

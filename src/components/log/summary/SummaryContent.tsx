@@ -20,7 +20,7 @@ export function SummaryContent(summary: SessionSummary): ReactElement {
   const load = formatNumber(session.load);
   return (
     <>
-      <Stack align="center" gap="md" style={styles.hero}>
+      <Stack align="center" gap="md" style={styles.header}>
         <Celebration isRecord={recordCount > 0} />
         <Stack gap="xs">
           <Text variant="screenTitle" align="center" role="heading">
@@ -57,4 +57,4 @@ export function SummaryContent(summary: SessionSummary): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hero: { paddingTop: spacing.xl, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ header: { paddingTop: spacing.xl, paddingBottom: spacing.md } });

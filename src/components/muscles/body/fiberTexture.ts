@@ -8,7 +8,7 @@ const NOISE_ROW_COUNT = 8;
 const ROW_REPEAT_COUNT = 4;
 const HEIGHT = NOISE_ROW_COUNT * ROW_REPEAT_COUNT;
 const CHANNEL_COUNT = 4;
-const MIN_GREY = 0.72;
+const MIN_GRAY = 0.72;
 
 const OCTAVES = [
   { cellCount: 110, weight: 0.55 },
@@ -40,7 +40,7 @@ export function createFiberTexture(): DataTexture {
     if (rowIndex % ROW_REPEAT_COUNT === 0) {
       createNoiseRow(rowIndex).forEach((noise, column) => {
         const offset = column * CHANNEL_COUNT;
-        rowPixels.fill(255 * MathUtils.lerp(MIN_GREY, 1, noise), offset, offset + 3);
+        rowPixels.fill(255 * MathUtils.lerp(MIN_GRAY, 1, noise), offset, offset + 3);
       });
     }
     pixels.set(rowPixels, rowIndex * rowPixels.length);

@@ -7,7 +7,7 @@ import { BODY_PARTS, type BodyGeometries } from './bodyGeometries';
 import type { ViewPoint, ViewSize } from './bodyTypes';
 import { cullTriangles } from './cullTriangles';
 
-/** In points: the first ring clears a groove, and the second forgives an imprecise finger. */
+/** In points: the first radius exceeds a groove, and the second tolerates an imprecise touch. */
 const RING_RADII = [3, 9];
 /** An odd count keeps most rays off the midline, which is one long groove. */
 const RAYS_PER_RING = 5;

@@ -4,7 +4,12 @@ import { TODAY } from '@dev/testing/builders';
 
 import { buildHistory, type DayInput } from './buildHistory';
 import { listTrendDays } from '../trendDays';
-import { buildTrendSeries, calculateMeanChange, getStanding, listRangeRuns } from '../trendSeries';
+import {
+  buildTrendSeries,
+  calculateMeanChange,
+  getRangePosition,
+  listRangeRuns,
+} from '../trendSeries';
 
 function buildSeries(metric: TrendMetric, dayCount: number, getDay: (index: number) => DayInput) {
   const days = listTrendDays(metric, buildHistory(dayCount, getDay));
@@ -64,7 +69,7 @@ it.each([
 ])('compares the displayed values: %s ms is %s a range of 57 to 63', (hrvMs, expected) => {
   const { recordedDays } = buildSeries('hrv', 8, (index) => ({ hrvMs: index < 7 ? 60 : hrvMs }));
 
-  expect(getStanding('hrv', recordedDays.at(-1)!)).toBe(expected);
+  expect(getRangePosition('hrv', recordedDays.at(-1)!)).toBe(expected);
 });
 
 describe('the moving average', () => {

@@ -32,7 +32,7 @@ function importRows(...rows: StrongRow[]) {
 }
 
 /** Makes wall-clock times read as in a zone six hours behind. Jest cannot change its own zone. */
-function travelWest(): void {
+function mockWesternTimeZone(): void {
   const { toInstant } = time;
   jest
     .spyOn(time, 'toInstant')
@@ -74,12 +74,12 @@ describe('a second import', () => {
   });
 
   it('recognises the same file in another zone', async () => {
-    travelWest();
+    mockWesternTimeZone();
     expect(await importRows(ROW)).toMatchObject({ sessionCount: 0 });
   });
 
   it('recognises an export that another zone wrote with shifted times', async () => {
-    travelWest();
+    mockWesternTimeZone();
     expect(await importRows({ Date: '2027-01-12 12:00:30' })).toMatchObject({ sessionCount: 0 });
   });
 });
