@@ -3,11 +3,11 @@ import { NEUTRAL_CHECK_IN } from '@/models/checkIn';
 import { inspectBackup, restoreBackup } from '@/services/backup/restoreBackup';
 import { saveCheckIn } from '@/services/checkIns';
 import { syncHealth } from '@/services/healthSync/syncHealth';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import { chooseDayForToday } from '@/services/split';
 import { storedSettings } from '@/services/storedValues';
 import { createPickedFile } from '@dev/fakes/fakeFileAccess';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { seedOnboarding } from '@dev/sampleData/seed';
 
 import {

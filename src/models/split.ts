@@ -36,6 +36,4 @@ export interface Plan {
   /** Today's day or, once `isDone`, the next one. Null without a split. */
   day: SplitDay | null;
   isDone: boolean;
-  /** `day` is the user's choice for today, not the next in the cycle. */
-  isChosen: boolean;
 }

@@ -49,11 +49,7 @@ export function resolvePlan(
   const chosenDay = isChoiceCurrent
     ? days.find((day) => day.id === todayChoice.splitDayId)
     : undefined;
-  return {
-    day: chosenDay ?? nextDay,
-    isDone,
-    isChosen: chosenDay !== undefined && chosenDay !== nextDay,
-  };
+  return { day: chosenDay ?? nextDay, isDone };
 }
 
 /** Returns the day's muscle with the lowest recovery. */

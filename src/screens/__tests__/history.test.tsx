@@ -3,11 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { upsertSessions } from '@/database/sessionRepository';
 import type { SessionInput } from '@/models/session';
 import { loadHistoryPage } from '@/services/history';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import { loadSplit } from '@/services/split';
 import { storedSettings } from '@/services/storedValues';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { buildTopSet, NOW, parseLocalTime, saveTestSession, TODAY } from '@dev/testing/builders';
 import {
   createFixtureContext,

@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { loadExerciseLibrary } from '@/services/exerciseLibrary';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import { storedSessionDrafts } from '@/services/storedValues';
 import { hydrateStores } from '@/stores/hydrateStores';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { buildTopSet, NOW, saveTestSession, TODAY } from '@dev/testing/builders';
 import { buildWorkout, loadSessionRows } from '@dev/testing/healthSync';
 import {

@@ -1,11 +1,11 @@
 import type { Exercise } from '@/models/exercise';
 import { DAY_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { buildTopSet, createTestContext, NOW, saveTestSession } from '@dev/testing/builders';
 
 import { deleteCustomExercise, mergeExercises, saveCustomExercise } from '../customExercises';
 import { loadExerciseLibrary } from '../exerciseLibrary';
-import { loadSession } from '../sessions/sessionLookup';
 
 let context: NodeContext;
 let custom: Exercise;

@@ -1,8 +1,8 @@
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { syncHealth } from '@/services/healthSync/syncHealth';
 import { saveBirthYear, saveSleepSchedule } from '@/services/profile';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import { loadToday } from '@/services/today';
+import { loadSession } from '@dev/node/storedSessions';
 import {
   buildSleep,
   createTestContext,

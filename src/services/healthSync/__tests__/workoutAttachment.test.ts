@@ -3,8 +3,8 @@ import type { Session, SessionInput } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { deleteSession } from '@/services/sessions/deleteSession';
 import { saveSession } from '@/services/sessions/saveSession';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import {
   buildTopSet,
   createTestContext,

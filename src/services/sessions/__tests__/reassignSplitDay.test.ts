@@ -1,11 +1,11 @@
 import type { Session } from '@/models/session';
 import type { SplitDay } from '@/models/split';
 import { reassignSplitDay } from '@/services/sessions/reassignSplitDay';
-import { loadSession } from '@/services/sessions/sessionLookup';
 import { chooseDayForToday } from '@/services/split';
 import { loadToday } from '@/services/today';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { seedOnboarding } from '@dev/sampleData/seed';
 import { createTestContext, NOW, saveTestSession } from '@dev/testing/builders';
 

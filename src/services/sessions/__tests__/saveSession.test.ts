@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '@/models/settings';
 import { loadExerciseHistories } from '@/services/sessions/exerciseHistories';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';
+import { loadSession } from '@dev/node/storedSessions';
 import { seedOnboarding } from '@dev/sampleData/seed';
 import {
   buildSessionInput,
@@ -21,7 +22,6 @@ import {
 } from '@dev/testing/healthSync';
 
 import { saveSession } from '../saveSession';
-import { loadSession } from '../sessionLookup';
 
 /** Covers the same hour as the default test session. */
 const WORKOUT = buildWorkout(`${TODAY}T07:00`, 55, {
