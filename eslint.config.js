@@ -36,6 +36,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     rules: {
+      curly: ['error', 'multi-line'],
       // These rules parse every imported package, and tsc reports the same errors.
       'import/namespace': 'off',
       'import/default': 'off',

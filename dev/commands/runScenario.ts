@@ -50,8 +50,9 @@ runJsonCommand(async () => {
 
   return withTemporaryContext(scenario.now, async (context) => {
     await applyScenario(context, scenario);
-    if (values['write-backup'] !== undefined)
+    if (values['write-backup'] !== undefined) {
       await writeBackupFile(context, resolveArgumentPath(values['write-backup']));
+    }
     const restoreError =
       values.restore === undefined
         ? null

@@ -166,7 +166,8 @@ export async function readScenario(file: PickedFile): Promise<Scenario> {
       throw new UserError(describeError(error, summary), { cause: error });
     });
   const result = scenarioSchema.safeParse(document);
-  if (!result.success)
+  if (!result.success) {
     throw new UserError(`Invalid scenario ${file.name}:\n${z.prettifyError(result.error)}`);
+  }
   return result.data;
 }

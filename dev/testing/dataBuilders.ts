@@ -77,8 +77,9 @@ export async function dumpDatabase({ connection }: NodeContext): Promise<Record<
     [],
   );
   const dump: Record<string, object[]> = {};
-  for (const { name } of tables)
+  for (const { name } of tables) {
     dump[name] = await connection.getAllAsync(`SELECT * FROM ${name} ORDER BY 1, 2`, []);
+  }
   return dump;
 }
 

@@ -44,8 +44,9 @@ export async function renderApp(
   };
   render(<App dependencies={dependencies} />);
   await screen.findAllByRole('heading');
-  if (context.healthSource.state.delayMs === 0)
+  if (context.healthSource.state.delayMs === 0) {
     await waitFor(() => expect(useSyncStore.getState().progress).toBeNull());
+  }
   await flushEffects();
 }
 

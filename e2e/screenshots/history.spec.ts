@@ -83,8 +83,9 @@ test('a session without muscles, and a merged exercise', async ({ page }) => {
   await clickControl(page, /^Evening workout/);
   await saveScreenshot(page, 'session-detail-add-muscles');
 
-  for (const name of [/^Stone shouldering/, /^Yesterday/, 'Add muscles', 'Add exercise'])
+  for (const name of [/^Stone shouldering/, /^Yesterday/, 'Add muscles', 'Add exercise']) {
     await clickControl(page, name);
+  }
   await clickControl(page, 'Edit Stone shouldering');
   await clickControl(page, 'Merge into another exercise');
   await page.getByLabel('Search exercises').last().fill('deadlift');
@@ -102,8 +103,9 @@ test('a session deleted from a later screen', async ({ page }) => {
   await openApp(page);
   await clickControl(page, 'History', 'tab');
   await clickControl(page, /^Legs, Mon,? 11/);
-  for (const name of [/^Back squat/, /^Mon,? 11 Jan/, 'Delete session', 'Delete'])
+  for (const name of [/^Back squat/, /^Mon,? 11 Jan/, 'Delete session', 'Delete']) {
     await clickControl(page, name);
+  }
   await page.getByText('Session deleted').waitFor();
   await clickControl(page, 'Back');
   await saveScreenshot(page, 'session-detail-not-found');

@@ -19,8 +19,9 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.stack}`));
     page.on('request', (request) => {
       const url = new URL(request.url());
-      if (url.protocol !== 'data:' && url.origin !== baseURL)
+      if (url.protocol !== 'data:' && url.origin !== baseURL) {
         problems.push(`External request: ${url}`);
+      }
     });
     await emulateSafeAreas(page);
     await runTest(page);

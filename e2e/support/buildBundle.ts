@@ -11,8 +11,9 @@ export default async function buildBundle(config: FullConfig): Promise<void> {
     page.setDefaultTimeout(COLD_BUILD_TIMEOUT_MS);
     const response = page.waitForResponse(/\.bundle/);
     await page.goto(`${baseURL}/?fixture=empty`);
-    if (!(await response).ok())
+    if (!(await response).ok()) {
       throw new Error(`Metro failed to build: ${await (await response).text()}`);
+    }
     await page
       .getByRole('heading')
       .first()

@@ -60,8 +60,9 @@ function buildConditions(query: SessionListQuery): Condition[] {
   const { start, id } = getUpperBound(query);
   const conditions: Condition[] = [{ source: '(start, id) < (?, ?)', params: [start, id] }];
   if (query.lastDate) conditions.push({ source: 'localDate <= ?', params: [query.lastDate] });
-  if (query.activityType)
+  if (query.activityType) {
     conditions.push({ source: 'activityType = ?', params: [query.activityType] });
+  }
   // SQLite tests subqueries in written order, and fewer exercises reject a session sooner.
   const terms = [...query.terms].sort(
     (left, right) => left.exerciseIds.length - right.exerciseIds.length,

@@ -40,8 +40,9 @@ async function writeRows<Model>(
     const batch = rows.slice(offset, offset + batchSize);
     const params: SqlValue[] = [];
     for (const row of batch) {
-      for (const { name, encoding } of encodedColumns)
+      for (const { name, encoding } of encodedColumns) {
         params.push(encodeValue(row[name], encoding));
+      }
     }
     const placeholders = batch.map(() => rowPlaceholders).join(',');
     await sql.runAsync(

@@ -32,8 +32,12 @@ export function useScreenData<Data>(load: Loader<Data>): ScreenData<Data> {
 
   useEffect(() => {
     const loaded = loadedRef.current;
-    if (focusedRevision === null || (loaded?.load === load && loaded.revision === focusedRevision))
+    if (
+      focusedRevision === null ||
+      (loaded?.load === load && loaded.revision === focusedRevision)
+    ) {
       return undefined;
+    }
     let isCurrent = true;
     load(context).then(
       (data) => {
@@ -42,11 +46,12 @@ export function useScreenData<Data>(load: Loader<Data>): ScreenData<Data> {
         setResult({ data, errorMessage: null });
       },
       (error: unknown) => {
-        if (isCurrent)
+        if (isCurrent) {
           setResult({
             data: undefined,
             errorMessage: describeError(error, 'Your data couldn’t be read.'),
           });
+        }
       },
     );
     return () => {

@@ -24,8 +24,9 @@ function getRegionalFormat(): RegionalFormat {
 /** Returns the adapters that have one implementation on every platform. */
 export function createDeviceDependencies(): CommonDependencies {
   const appVersion = Constants.expoConfig?.version;
-  if (!appVersion)
+  if (!appVersion) {
     throw new Error('Constants.expoConfig.version is missing; set it in app.config.ts');
+  }
   return {
     storage: AsyncStorage,
     appVersion,

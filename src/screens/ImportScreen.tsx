@@ -17,8 +17,9 @@ export function ImportScreen(): ReactElement {
   }
 
   if (!picked) return <ImportStart onPicked={setPicked} />;
-  if (result)
+  if (result) {
     return <ImportResult source={picked.log.source} fileName={picked.fileName} summary={result} />;
+  }
   return (
     <ImportPreview picked={picked} onImported={handleImported} onCancel={() => setPicked(null)} />
   );

@@ -29,15 +29,17 @@ function getCustomExercise(index: ExerciseIndex, exerciseId: string): Exercise {
 /** Gives `target` the sets and the name of `source`, and recomputes its e1RMs and PRs. */
 async function moveHistory(sql: Sql, source: Exercise, target: Exercise): Promise<void> {
   const normalizedName = normalizeExerciseName(source.name);
-  if (normalizedName !== normalizeExerciseName(target.name))
+  if (normalizedName !== normalizeExerciseName(target.name)) {
     await upsertExerciseAliases(sql, [{ normalizedName, exerciseId: target.id }]);
+  }
 
   const topSets = await moveTopSets(sql, source.id, target);
-  if (source.isAssisted !== target.isAssisted)
+  if (source.isAssisted !== target.isAssisted) {
     await updateE1rms(
       sql,
       topSets.map((topSet) => ({ ...topSet, e1rm: calculateE1rm(topSet, target) })),
     );
+  }
   await updateRecordFlags(sql, [target.id]);
 }
 
@@ -83,7 +85,8 @@ export function mergeExercises(
 /** Refuses an exercise that has sets, so that no history is lost. */
 export function deleteCustomExercise(context: ServiceContext, exerciseId: string): Promise<void> {
   return context.database.write(async (sql) => {
-    if (!(await deleteUnusedExercise(sql, exerciseId)))
+    if (!(await deleteUnusedExercise(sql, exerciseId))) {
       throw new UserError('This exercise has logged sets. Merge it into another one instead.');
+    }
   });
 }

@@ -37,8 +37,9 @@ async function runSync(context: ServiceContext): Promise<void> {
       useSyncStore.setState({ progress }),
     );
     // On Android the user can grant access in the system settings, without the app's prompt.
-    if (record.access?.status === 'granted' && !settings.healthAuthorized)
+    if (record.access?.status === 'granted' && !settings.healthAuthorized) {
       await updateSettings(context, { healthAuthorized: true });
+    }
     useSyncStore.setState({ record, errorMessage: null });
   } catch (error) {
     useSyncStore.setState({

@@ -24,8 +24,9 @@ export function toNumericText(value: number | null): string {
 /** Appends a digit or decimal separator, unless the result would be malformed or too long. */
 export function appendCharacter(text: string, character: string): string {
   const [integerDigits = '', fractionDigits] = text.split(SEPARATOR);
-  if (SEPARATOR.test(character))
+  if (SEPARATOR.test(character)) {
     return fractionDigits === undefined ? `${integerDigits || '0'}${character}` : text;
+  }
   if (text === '0') return character;
   const isFull =
     fractionDigits === undefined

@@ -58,8 +58,9 @@ function accumulateNormals(
   const sums = new Map<ReliefVertex, Vector>();
   for (const triangle of triangles) {
     const normal = getNormal(triangle);
-    for (const vertex of triangle)
+    for (const vertex of triangle) {
       sums.set(vertex, addVectors(sums.get(vertex) ?? [0, 0, 0], normal));
+    }
   }
   for (const [vertex, sum] of sums) vertex.normal = normalizeVector(sum);
 }

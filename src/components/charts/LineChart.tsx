@@ -126,12 +126,13 @@ export function LineChart({
     </View>
   );
 
-  if (!scrubbing || points.length === 0)
+  if (!scrubbing || points.length === 0) {
     return (
       <View accessible role="img" aria-label={accessibilityLabel}>
         {plot}
       </View>
     );
+  }
   return (
     <ChartScrubber
       {...scrubbing}

@@ -36,11 +36,11 @@ function BriefingButton({
   function handlePress(): void {
     if (action.kind === 'swap') void swap.run(action.day);
     else if (action.kind === 'logOption') void logOption.run(action.option);
-    else if (action.kind === 'logDay')
+    else if (action.kind === 'logDay') {
       navigation.navigate('LogSession', { template: action.template });
-    else if (action.kind === 'addMuscles')
+    } else if (action.kind === 'addMuscles') {
       navigation.navigate('LogSession', { sessionId: action.sessionId });
-    else navigation.navigate('Tabs', { screen: 'Muscles' });
+    } else navigation.navigate('Tabs', { screen: 'Muscles' });
   }
 
   return (

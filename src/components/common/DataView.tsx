@@ -15,10 +15,11 @@ export function DataView<Data>({
   skeletonHeights,
   children,
 }: DataViewProps<Data>): ReactNode {
-  if (state.errorMessage !== null)
+  if (state.errorMessage !== null) {
     return (
       <ErrorState title="Couldn’t load this" message={state.errorMessage} onRetry={state.reload} />
     );
+  }
   if (state.data === undefined) return <Skeleton heights={skeletonHeights} />;
   return children(state.data);
 }

@@ -80,12 +80,13 @@ export function MuscleBarRow({
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {content}

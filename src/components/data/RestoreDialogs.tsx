@@ -14,7 +14,7 @@ export function RestoreDialogs({ restore }: { restore: BackupRestore }): ReactEl
   const { step } = restore;
   if (step.status === 'idle') return <ProgressDialog progress={restore.progress} />;
 
-  if (step.status === 'refused')
+  if (step.status === 'refused') {
     return (
       <ConfirmDialog
         isOpen
@@ -27,6 +27,7 @@ export function RestoreDialogs({ restore }: { restore: BackupRestore }): ReactEl
         onCancel={restore.cancelRestore}
       />
     );
+  }
 
   const { createdAt, summary } = step.backup;
   const origin = `Created ${formatDate(toLocalDate(createdAt), 'withYear')} at ${formatTime(createdAt)}.`;

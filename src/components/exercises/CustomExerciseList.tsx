@@ -22,7 +22,7 @@ export function CustomExerciseList({
   onSelect,
 }: CustomExerciseListProps): ReactElement {
   const exercises = searchExercises(index, '', []).filter(({ id }) => index.isCustom(id));
-  if (exercises.length === 0)
+  if (exercises.length === 0) {
     return (
       <EmptyState
         illustration="dumbbell"
@@ -30,6 +30,7 @@ export function CustomExerciseList({
         message="If a lift isn’t in the catalogue, create it here or while you log. Unknown names from an import appear here too."
       />
     );
+  }
   return (
     <FlashList
       data={exercises}

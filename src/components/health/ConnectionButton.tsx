@@ -14,7 +14,8 @@ const ACCESS_LABELS: Record<AccessActionKind, string> = {
 /** The main action: getting access while there is none, then syncing. */
 export function ConnectionButton({ connection }: { connection: HealthConnection }): ReactElement {
   const { accessAction, isSyncing, startSync, status } = connection;
-  if (accessAction && !isHealthReadable(status))
+  if (accessAction && !isHealthReadable(status)) {
     return <Button label={ACCESS_LABELS[accessAction.kind]} onPress={accessAction.run} />;
+  }
   return <Button label="Sync now" isBusy={isSyncing} onPress={startSync} />;
 }

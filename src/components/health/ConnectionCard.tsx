@@ -14,8 +14,9 @@ interface ConnectionCardProps {
 
 export function ConnectionCard({ connection, now }: ConnectionCardProps): ReactElement {
   const { accessAction, status, notice, record, storeName, firstSyncProgress } = connection;
-  if (firstSyncProgress !== null)
+  if (firstSyncProgress !== null) {
     return <FirstSyncCard storeName={storeName} progress={firstSyncProgress} />;
+  }
   return (
     <Card aria-live="polite">
       <Row gap="md">

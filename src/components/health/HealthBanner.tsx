@@ -22,8 +22,9 @@ function getBannerAction({
   startSync,
   storeName,
 }: HealthConnection): ComponentProps<typeof Banner>['action'] {
-  if (status === 'failed' && accessAction?.kind !== 'request')
+  if (status === 'failed' && accessAction?.kind !== 'request') {
     return { label: isSyncing ? 'Syncing…' : 'Retry', onPress: startSync };
+  }
   if (!accessAction) return undefined;
   const label = ACCESS_LABELS[accessAction.kind];
   // Today's header has a Settings button too.
@@ -34,7 +35,8 @@ function getBannerAction({
 export function HealthBanner(): ReactElement | null {
   const connection = useHealthConnection();
   const { firstSyncProgress, notice, storeName } = connection;
-  if (firstSyncProgress !== null)
+  if (firstSyncProgress !== null) {
     return <FirstSyncCard storeName={storeName} progress={firstSyncProgress} />;
+  }
   return notice && <Banner {...notice} action={getBannerAction(connection)} />;
 }

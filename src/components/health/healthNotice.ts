@@ -21,8 +21,9 @@ const MANUAL_SCORE = 'Your score uses check-ins and sessions.';
 const APPLE_HEALTH_STEPS = 'In the Health app, tap your picture, then Apps, Tonus and Turn On All.';
 
 function describeFailures({ record: { failures }, storeName }: HealthState): string {
-  if (Object.values(failures).includes('quota'))
+  if (Object.values(failures).includes('quota')) {
     return `${storeName} is limiting how much Tonus can read. Try again later.`;
+  }
   const labels = SYNC_KINDS.filter((kind) => failures[kind]).map((kind) =>
     kind === 'hrv' ? HEALTH_KIND_LABELS.hrv : HEALTH_KIND_LABELS[kind].toLowerCase(),
   );

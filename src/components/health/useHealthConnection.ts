@@ -28,10 +28,11 @@ function getAccessActionKind(
 ): AccessActionKind | null {
   if (access?.status === 'unavailable') return access.reason === 'unsupported' ? null : 'install';
   // Apple Health lists an app only after its prompt, and refuses reads only before it.
-  if (access?.status === 'unknown')
+  if (access?.status === 'unknown') {
     return status === 'notConnected' || Object.values(failures).includes('permission')
       ? 'request'
       : 'openSettings';
+  }
   return status === 'notConnected' && !isDeclined ? 'request' : 'openSettings';
 }
 

@@ -9,10 +9,12 @@ import { deleteSession } from '@/services/sessions/deleteSession';
 
 function describeConsequences({ session, exercises }: SessionDetail): string {
   const sentences = [`“${session.name}” will no longer count towards your load and recovery.`];
-  if (exercises.some(({ record }) => record?.status === 'current'))
+  if (exercises.some(({ record }) => record?.status === 'current')) {
     sentences.push('Its PRs pass to your next best sets.');
-  if (session.healthWorkoutId !== null)
+  }
+  if (session.healthWorkoutId !== null) {
     sentences.push('The workout stays in your health app and won’t be imported again.');
+  }
   return [...sentences, 'This can’t be undone.'].join(' ');
 }
 

@@ -42,7 +42,7 @@ export function HistoryEmptyState({
   const query = selection.query?.trim();
   const isFiltered = Boolean(query) || activityType !== undefined || weekOffset < 0;
 
-  if (recap.data?.firstSessionDate === null || (view === 'sessions' && !isFiltered))
+  if (recap.data?.firstSessionDate === null || (view === 'sessions' && !isFiltered)) {
     return (
       <LogPrompt
         icon="history"
@@ -50,7 +50,8 @@ export function HistoryEmptyState({
         message="Log your first session to start your weekly recap and personal records."
       />
     );
-  if (view === 'records' && !query)
+  }
+  if (view === 'records' && !query) {
     return (
       <LogPrompt
         icon="trophy-outline"
@@ -58,6 +59,7 @@ export function HistoryEmptyState({
         message="Add a top set to a session. Tonus estimates your one-rep max and tells you when you beat it."
       />
     );
+  }
   return (
     <EmptyState
       illustration="magnify"

@@ -29,10 +29,12 @@ function listStats(session: Session): Stat[] {
     const label = `Felt ${RATING_LABELS.feel[feel - 1]?.toLowerCase()}`;
     stats.push({ label, value: formatNumber(feel), unit: `of ${SESSION_LIMITS.feel.max}` });
   }
-  if (avgHr !== null)
+  if (avgHr !== null) {
     stats.push({ label: 'Avg heart rate', value: formatNumber(avgHr), unit: 'bpm' });
-  if (energyKcal !== null)
+  }
+  if (energyKcal !== null) {
     stats.push({ label: 'Energy', value: formatNumber(energyKcal), unit: 'kcal' });
+  }
   return stats;
 }
 

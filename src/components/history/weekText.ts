@@ -25,8 +25,9 @@ export function describeLoadChange({
   loadChangePct,
 }: WeeklyRecap): string {
   const isUnfinished = week.to >= today;
-  if (sessionCount === 0)
+  if (sessionCount === 0) {
     return isUnfinished ? 'No sessions yet this week' : 'No sessions that week';
+  }
   if (firstSessionDate !== null && firstSessionDate >= week.from) return 'Your first logged week';
   const reference = isUnfinished ? 'this point last week' : 'the week before';
   if (loadChangePct === null) return `No training ${isUnfinished ? 'by ' : ''}${reference}`;

@@ -28,8 +28,9 @@ export function HealthStep({
   const context = useAppContext();
   const { displayName } = context.healthSource;
   const connect = useAction(async () => {
-    if (!(await requestHealthAccess(context)))
+    if (!(await requestHealthAccess(context))) {
       showToast('No health access, so Tonus will use your check-ins and sessions.', 'info');
+    }
     onNext();
   }, `${displayName} couldn’t be opened.`);
 

@@ -10,8 +10,9 @@ const UNSET_OPTION: Option<string> = { value: 'unset', label: 'Not set' };
 function listYearOptions(currentYear: number, storedYear: number | null): Option<string>[] {
   const oldestYear = Math.min(currentYear - AGE_LIMITS.max, storedYear ?? currentYear);
   const options = [UNSET_OPTION];
-  for (let year = currentYear - AGE_LIMITS.min; year >= oldestYear; year -= 1)
+  for (let year = currentYear - AGE_LIMITS.min; year >= oldestYear; year -= 1) {
     options.push({ value: String(year), label: String(year) });
+  }
   return options;
 }
 

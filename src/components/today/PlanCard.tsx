@@ -44,12 +44,13 @@ function LimitingMuscle({ snapshot }: { snapshot: TodaySnapshot }): ReactElement
   const state = flaggedMuscle ? snapshot.muscles[flaggedMuscle] : snapshot.limitingMuscle;
   if (!state) return null;
   const { muscle, recoveryPct } = state;
-  if (!flaggedMuscle && recoveryPct === 100)
+  if (!flaggedMuscle && recoveryPct === 100) {
     return (
       <Text variant="label" color="green">
         All muscles ready
       </Text>
     );
+  }
   return (
     <Touchable
       onPress={() => navigation.navigate('MuscleDetail', { muscle })}

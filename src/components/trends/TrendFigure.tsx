@@ -16,7 +16,8 @@ const MINUTES_SUFFIX = ' min';
 
 export function TrendFigure({ metric, value, variant }: TrendFigureProps): ReactElement {
   const text = formatTrendNumber(metric, value);
-  if (text.endsWith(MINUTES_SUFFIX))
+  if (text.endsWith(MINUTES_SUFFIX)) {
     return <Figure value={text.replace(MINUTES_SUFFIX, '')} unit="min" variant={variant} />;
+  }
   return <Figure value={text} unit={METRIC_DEFINITIONS[metric].unit} variant={variant} />;
 }

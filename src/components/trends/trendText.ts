@@ -55,11 +55,12 @@ export function describeRangePosition(
 ): { label: string; color: ColorName } {
   const position = getRangePosition(metric, day);
   if (position === 'restDay') return { label: 'Rest day', color: 'textSecondary' };
-  if (position === 'calibrating')
+  if (position === 'calibrating') {
     return {
       label: `Calibrating · ${day.baselineDayCount} of ${MIN_BASELINE_DAYS} days`,
       color: 'textSecondary',
     };
+  }
   const tone = position === 'within' ? undefined : METRIC_DEFINITIONS[metric].tones[position];
   return {
     label: `${capitalizeText(position)} ${getRangeName(metric)}`,
@@ -94,10 +95,12 @@ export function explainDay(metric: TrendMetric, day: RecordedDay, today: LocalDa
   const { title, meanings } = METRIC_DEFINITIONS[metric];
   const isRecent = ['today', 'yesterday'].includes(formatRelativeDate(day.date, today));
   const dateText = `${isRecent ? '' : 'on '}${formatRelativeDate(day.date, today)}`;
-  if (position === 'restDay')
+  if (position === 'restDay') {
     return `You rested ${dateText}. Rest days count as zero, so the average shows your overall workload.`;
+  }
   const opening = `${title} was ${formatTrendValue(metric, day.value)} ${dateText}.`;
-  if (position === 'calibrating')
+  if (position === 'calibrating') {
     return `${opening} Tonus needs ${MIN_BASELINE_DAYS} earlier days to know what is usual for you, and has ${day.baselineDayCount}.`;
+  }
   return `${opening} ${meanings[position]}`;
 }

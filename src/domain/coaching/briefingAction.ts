@@ -22,20 +22,23 @@ export function getBriefingAction(
   decision: Decision,
 ): BriefingAction | null {
   if (decision.kind === 'sick' || decision.kind === 'protectSleep') return null;
-  if (decision.kind === 'done')
+  if (decision.kind === 'done') {
     return isMissingMuscles(decision.session)
       ? { kind: 'addMuscles', label: 'Add muscles', sessionId: decision.session.id }
       : { kind: 'showMuscles', label: 'See muscle recovery' };
-  if (decision.kind === 'swap')
+  }
+  if (decision.kind === 'swap') {
     return { kind: 'swap', label: `Swap to ${decision.day.name}`, day: decision.day };
+  }
 
   const [option] = listSessionOptions(snapshot, decision);
   if (!option) return null;
   const day = isTrainingDecision(decision) ? decision.day : null;
   const label = formatLogLabel(option);
   // The form fills a whole split day from last time, which could bring a flagged muscle back.
-  if (!day || snapshot.day.checkIn?.flaggedMuscles.length)
+  if (!day || snapshot.day.checkIn?.flaggedMuscles.length) {
     return { kind: 'logOption', label, option };
+  }
   const effort =
     decision.kind === 'lighter' ? { rpe: option.maxRpe, durationMin: option.durationMin } : {};
   return { kind: 'logDay', label, template: { splitDayId: day.id, ...effort } };

@@ -99,8 +99,9 @@ function decideRest(snapshot: TodaySnapshot, wakingDay: WakingDay): RestDecision
   const session = findCompletedSession(snapshot, wakingDay);
   if (session) return { kind: 'done', session };
   if (getCoachingScore(snapshot) < REST_BELOW_SCORE) return { kind: 'rest', cause: 'veryLowScore' };
-  if ([...snapshot.previousDays, snapshot.day].every((day) => day.readiness?.band === 'low'))
+  if ([...snapshot.previousDays, snapshot.day].every((day) => day.readiness?.band === 'low')) {
     return { kind: 'rest', cause: 'lowStreak' };
+  }
   return null;
 }
 
@@ -122,8 +123,9 @@ function decideEffort(snapshot: TodaySnapshot, wakingDay: WakingDay): TrainingDe
   const band = getBand(getCoachingScore(snapshot));
   if (band === 'low') return { kind: 'lighter', cause: 'lowScore', day, maxRpe: MAX_RPE.lighter };
   // The forecast reads "Keep it light" in this window, and the briefing must agree.
-  if (isNearBedtime(wakingDay))
+  if (isNearBedtime(wakingDay)) {
     return { kind: 'lighter', cause: 'bedtime', day, maxRpe: MAX_RPE.lighter };
+  }
   const kind = band === 'high' ? 'push' : 'asPlanned';
   return { kind, day, maxRpe: MAX_RPE[kind] };
 }
@@ -138,12 +140,14 @@ function decideTraining(snapshot: TodaySnapshot, wakingDay: WakingDay): Training
   const { recoveryPct } = snapshot.limitingMuscle;
   const flaggedCount = limit.flaggedMuscles.length;
   const alternativeDay = findAlternativeDay(snapshot);
-  if (alternativeDay && (flaggedCount > 0 || recoveryPct < SWAP_BELOW_RECOVERY_PCT))
+  if (alternativeDay && (flaggedCount > 0 || recoveryPct < SWAP_BELOW_RECOVERY_PCT)) {
     return { kind: 'swap', day: alternativeDay, plannedDay, limit, maxRpe };
+  }
 
   const isFullyFlagged = flaggedCount === plannedDay.muscles.length;
-  if (isFullyFlagged || recoveryPct < RECOVERY_THRESHOLDS.recovering)
+  if (isFullyFlagged || recoveryPct < RECOVERY_THRESHOLDS.recovering) {
     return { kind: 'restMuscle', day: null, plannedDay, limit, maxRpe };
+  }
   return { kind: 'lighter', cause: 'muscle', day: plannedDay, limit, maxRpe: MAX_RPE.lighter };
 }
 

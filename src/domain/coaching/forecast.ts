@@ -115,8 +115,9 @@ export function buildForecast(snapshot: TodaySnapshot, schedule: SleepSchedule):
   const hours = listHours(snapshot, readiness.score, wakingDay);
   const [currentHour] = hours;
   const bestHour = findBestHour(hours, snapshot, wakingDay);
-  if (!currentHour || !bestHour)
+  if (!currentHour || !bestHour) {
     throw new Error(`No forecast hour between now=${snapshot.now} and bedAt=${wakingDay.bedAt}`);
+  }
 
   function selectMarker(isCurrentNearBest: boolean): ForecastMarker {
     if (shouldProtectSleep(snapshot, wakingDay)) return 'protectSleep';

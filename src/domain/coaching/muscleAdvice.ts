@@ -28,8 +28,9 @@ export function describeLimit(
   now: number,
 ): string {
   const clauses = recoveringMuscle ? [describeRecovery(recoveringMuscle)] : [];
-  if (flaggedMuscles.length > 0)
+  if (flaggedMuscles.length > 0) {
     clauses.push(`you marked your ${formatMuscleList(flaggedMuscles)} as sore or injured`);
+  }
   const readyAt = flaggedMuscles.length === 0 && recoveringMuscle?.readyAt;
   const readyTime = readyAt ? ` (ready ${formatDayPart(readyAt, now)})` : '';
   return `${capitalizeText(formatList(clauses))}${readyTime}`;
@@ -42,8 +43,9 @@ export function describeLimitedEffort(
   { bedAt }: WakingDay,
 ): string {
   const reason = describeLimit(limit, snapshot.now);
-  if (limit.flaggedMuscles.length > 0)
+  if (limit.flaggedMuscles.length > 0) {
     return `${reason}, so train around that and stop at RPE ${maxRpe}.`;
+  }
   // The forecast's best hour may come after the decision has changed to a full session.
   const readyAt = limit.recoveringMuscle?.readyAt ?? Infinity;
   const isLimitTemporary =

@@ -45,7 +45,8 @@ export function formatDayPart(instant: number, now: number): string {
   if (dayOffset < 0) return 'tonight';
   // Read after midnight, "tonight" and "tomorrow" would be understood as one day earlier.
   const isNowAfterMidnight = getMinuteOfDay(now) / 60 < MORNING_START_HOUR;
-  if (isNowAfterMidnight || dayOffset > 1)
+  if (isNowAfterMidnight || dayOffset > 1) {
     return `${formatDate(date, 'weekday')} ${part ?? 'night'}`;
+  }
   return dayOffset === 0 ? 'tonight' : `tomorrow ${part ?? 'night'}`;
 }

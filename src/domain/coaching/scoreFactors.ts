@@ -29,8 +29,9 @@ function describeReading(
 ): string | null {
   if (value === null || !baseline) return null;
   const { unit, positive, negative, neutral } = SIGNAL_WORDING[key];
-  if (Math.abs(points) < NOTABLE_POINTS)
+  if (Math.abs(points) < NOTABLE_POINTS) {
     return `${subject} ${neutral} at ${formatNumber(value)} ${unit}`;
+  }
   // A steady signal can move the score by less than one whole unit.
   const digits = Math.round(value) === Math.round(baseline.mean) ? 1 : 0;
   return `${subject} ${points > 0 ? positive : negative} at ${formatNumber(value, digits)} ${unit} (usual ${formatNumber(baseline.mean, digits)})`;
@@ -84,12 +85,13 @@ export function listScoreFactors(snapshot: TodaySnapshot, readiness: Readiness):
     clause === null ? [] : { key, points: components[key], clause },
   );
   if (checkIn) {
-    for (const modifier of activeModifiers)
+    for (const modifier of activeModifiers) {
       factors.push({
         key: 'modifiers',
         points: modifier.points,
         clause: describeModifier(modifier, checkIn),
       });
+    }
   }
   return factors.sort((left, right) => Math.abs(right.points) - Math.abs(left.points));
 }

@@ -43,15 +43,17 @@ function listNotableFactors(factors: readonly ScoreFactor[]): ScoreFactor[] {
 /** Returns what limits the score's inputs, or null when they are complete enough to stand alone. */
 function describeDataLimit(day: ReadinessDay, score: number): string | null {
   const calibrationDayCount = getCalibrationDayCount(day);
-  if (calibrationDayCount !== null)
+  if (calibrationDayCount !== null) {
     return `Tonus is still learning your normal (${calibrationDayCount} of ${MIN_BASELINE_DAYS} days), so ${score} is an early reading`;
+  }
 
   const { hrv, rhr, yesterdayRhr, sleep, checkIn } = day;
   const hasHeartSignal = (hrv.value ?? rhr.value ?? yesterdayRhr) !== null;
   const hasRecordedSleep = sleep.value !== null && (checkIn?.sleepMin ?? null) === null;
   if (hasHeartSignal || hasRecordedSleep) return null;
-  if (checkIn)
+  if (checkIn) {
     return `With no watch data today, your ${score} comes from your check-in and training`;
+  }
   return score === NORMAL_SCORE
     ? `With no watch data or check-in today, your score stays at a neutral ${score}`
     : `With no watch data or check-in today, your ${score} comes from training load alone`;
@@ -69,8 +71,9 @@ export function describeScoreReason(snapshot: TodaySnapshot): string {
     notableFactors.length > 0 ? describeFactors(notableFactors, readiness) : joinClauses(factors);
   const dataLimit = describeDataLimit(snapshot.day, score);
   if (dataLimit) return clauses ? `${dataLimit}: ${clauses}.` : `${dataLimit}.`;
-  if (!clauses)
+  if (!clauses) {
     return `Today’s data is thin, but nothing in it moves you far from a normal ${NORMAL_SCORE}.`;
+  }
 
   const needsReassurance =
     band === 'moderate' &&

@@ -84,11 +84,13 @@ function describeDayReason(
   decision: TrainingDecision,
   day: SplitDay,
 ): string {
-  if (decision.kind === 'swap')
+  if (decision.kind === 'swap') {
     return `All of it is ready, and ${decision.plannedDay.name} gets more time.`;
+  }
   const flaggedMuscles = filterFlaggedMuscles(snapshot, day.muscles);
-  if (flaggedMuscles.length > 0)
+  if (flaggedMuscles.length > 0) {
     return `Your planned day, without ${formatMuscleList(flaggedMuscles)}.`;
+  }
   return decision.kind === 'lighter'
     ? 'Your planned day, shorter and lighter.'
     : 'Your planned day, and all of it is ready.';

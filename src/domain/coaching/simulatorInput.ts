@@ -69,8 +69,9 @@ export function selectActivityType(
     splitDayId: null,
   };
   if (isRestorativeType(activityType)) return { ...typeDefaults, muscles: {} };
-  if (activityType === 'cardio')
+  if (activityType === 'cardio') {
     return { ...typeDefaults, muscles: createMuscleRoles([], CARDIO_MUSCLES) };
+  }
   if (activityType === 'core') return { ...typeDefaults, muscles: createMuscleRoles(CORE_MUSCLES) };
   return usesSplitDays(input.activityType)
     ? { ...input, activityType }
@@ -112,12 +113,14 @@ export function describeConflict(
   if (decision.kind === 'done') return 'You’ve trained today, so this counts as a second session.';
   if (!isTrainingDecision(decision)) return 'Today’s advice is to rest.';
   const flaggedMuscles = filterFlaggedMuscles(snapshot, listMuscles(input.muscles));
-  if (flaggedMuscles.length > 0)
+  if (flaggedMuscles.length > 0) {
     return `You marked your ${formatMuscleList(flaggedMuscles)} as sore or injured.`;
+  }
   if (decision.kind === 'swap' || decision.kind === 'restMuscle') {
     const muscle = decision.limit.recoveringMuscle?.muscle;
-    if (muscle && input.muscles[muscle] === 'primary')
+    if (muscle && input.muscles[muscle] === 'primary') {
       return `Today’s advice is to rest your ${formatMuscleName(muscle)}.`;
+    }
   }
   return input.rpe > decision.maxRpe
     ? `That’s above today’s limit of RPE ${decision.maxRpe}.`

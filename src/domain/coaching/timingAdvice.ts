@@ -28,8 +28,9 @@ function compareWithUsualStart(forecast: Forecast, usualStart: number, now: numb
   const isUsualNearBest = usualHour !== undefined && isNearBest(usualHour, forecast.bestHour);
 
   if (forecast.marker === 'trainLater') {
-    if (isUsualNearBest && usualStart > now)
+    if (isUsualNearBest && usualStart > now) {
       return `Your usual ${usualTime} is in today’s best window.`;
+    }
     // Starting early costs only the few points of the time-of-day term.
     const isUsualEarly =
       usualStart >= now - USUAL_START_TOLERANCE_MS && usualStart < forecast.bestHour.start;
@@ -37,10 +38,12 @@ function compareWithUsualStart(forecast: Forecast, usualStart: number, now: numb
       ? `Your usual ${usualTime} is fine, though ${describeBestTime(forecast)}.`
       : `You usually start around ${usualTime}, but ${describeBestTime(forecast)}.`;
   }
-  if (Math.abs(usualStart - now) <= USUAL_START_TOLERANCE_MS)
+  if (Math.abs(usualStart - now) <= USUAL_START_TOLERANCE_MS) {
     return `It’s about your usual ${usualTime} start, and a good time to go.`;
-  if (usualStart < now)
+  }
+  if (usualStart < now) {
     return `It’s later than your usual ${usualTime}, but still a good time to start.`;
+  }
   return isUsualNearBest
     ? `Now is a good time, and so is your usual ${usualTime}.`
     : `Now is a better time to start than your usual ${usualTime}.`;
@@ -50,8 +53,9 @@ function compareWithUsualStart(forecast: Forecast, usualStart: number, now: numb
 export function describeTiming(snapshot: TodaySnapshot, schedule: SleepSchedule): string | null {
   const { now, day } = snapshot;
   const wakingDay = getWakingDay(now, schedule);
-  if (wakingDay.phase === 'pastBedtime')
+  if (wakingDay.phase === 'pastBedtime') {
     return `As ${describeBedtime(wakingDay, now)}, turning in is the better choice.`;
+  }
   if (wakingDay.phase === 'late') return `Keep it short, as ${describeBedtime(wakingDay, now)}.`;
 
   const routine = findRoutine(snapshot, wakingDay);

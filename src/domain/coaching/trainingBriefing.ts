@@ -37,10 +37,12 @@ function getPlannedHeadline(
   dayName: string,
 ): string {
   const score = getCoachingScore(snapshot);
-  if (findOngoingBreakDays(snapshot) !== null || wasSickYesterday(snapshot))
+  if (findOngoingBreakDays(snapshot) !== null || wasSickYesterday(snapshot)) {
     return `Ease back in with ${dayName}`;
-  if (kind === 'push')
+  }
+  if (kind === 'push') {
     return score >= PEAK_SCORE ? `In top shape for ${dayName}` : `A strong day for ${dayName}`;
+  }
   if (wasLowYesterday(snapshot)) return `Back on track for ${dayName}`;
   return score >= GOOD_SCORE
     ? `A good day for ${dayName}`
@@ -71,8 +73,9 @@ function describePlannedEffort(
   { kind, maxRpe }: TrainingDecision,
 ): string {
   const breakDays = findOngoingBreakDays(snapshot);
-  if (breakDays !== null)
+  if (breakDays !== null) {
     return `After ${breakDays} days without lifting, start below your old weights and treat RPE ${maxRpe} as a ceiling.`;
+  }
   const { limitingMuscle } = snapshot;
   const usualInstruction =
     kind === 'push' ? `work up to RPE ${maxRpe}` : `train as usual, up to RPE ${maxRpe}`;
@@ -81,10 +84,12 @@ function describePlannedEffort(
     : usualInstruction;
   // No planned muscle is flagged here, but the day's exercises may use one that is.
   const flaggedMuscles = snapshot.day.checkIn?.flaggedMuscles ?? [];
-  if (flaggedMuscles.length > 0)
+  if (flaggedMuscles.length > 0) {
     return `${capitalizeText(instruction)}, but leave out anything that works your ${formatMuscleList(flaggedMuscles)}.`;
-  if (!limitingMuscle?.lastTrained)
+  }
+  if (!limitingMuscle?.lastTrained) {
     return `${capitalizeText(instruction)}, and log it so that Tonus can follow your recovery.`;
+  }
   const recovery =
     limitingMuscle.recoveryPct === 100 ? 'fully' : `at least ${limitingMuscle.recoveryPct}%`;
   return `Today’s muscles are ${recovery} recovered, so ${instruction}.`;
@@ -118,8 +123,9 @@ function describeEffort(
     }
     case 'lighter':
       if (decision.cause === 'muscle') return describeLimitedEffort(snapshot, decision, wakingDay);
-      if (decision.cause === 'bedtime')
+      if (decision.cause === 'bedtime') {
         return `Hard training this late costs sleep, so stop at RPE ${maxRpe}.`;
+      }
       return `${describeLowScore(snapshot)} take some weight off and stop at RPE ${maxRpe}.`;
     default:
       return describePlannedEffort(snapshot, decision);

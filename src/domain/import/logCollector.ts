@@ -117,8 +117,9 @@ export class LogCollector {
   private getSession(start: Timestamp): LoggedSession {
     const title = this.getCleanName(this.getCell('title'));
     // A session's rows are nearly always adjacent, which saves building a key for each.
-    if (this.lastSession?.start === start && this.lastSession.title === title)
+    if (this.lastSession?.start === start && this.lastSession.title === title) {
       return this.lastSession;
+    }
     const key = `${start.dates['day-first']}|${start.dates['month-first']}|${start.secondOfDay}|${this.getTitleKey(title)}`;
     const session: LoggedSession = this.sessionsByKey.get(key) ?? {
       start,
@@ -141,8 +142,9 @@ export class LogCollector {
     const workoutNote = this.getCell('workoutNote');
     if (workoutNote) notes.add(cleanNote(workoutNote));
     const exerciseNote = this.getCell('exerciseNote');
-    if (exerciseNote)
+    if (exerciseNote) {
       notes.add(cleanNote(exercise ? `${exercise}: ${exerciseNote}` : exerciseNote));
+    }
   }
 
   private addHints(exercise: string, { hasDistance, weight }: SetValues): void {

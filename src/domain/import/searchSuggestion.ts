@@ -18,8 +18,9 @@ export function suggestSearchQuery(name: string): string {
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
     for (let offset = words.length - wordCount; offset >= 0; offset--) {
       const query = words.slice(offset, offset + wordCount).join(' ');
-      if (query.length >= MIN_QUERY_LENGTH && searchExercises(catalogue, query, []).length > 0)
+      if (query.length >= MIN_QUERY_LENGTH && searchExercises(catalogue, query, []).length > 0) {
         return query;
+      }
     }
   }
   return '';

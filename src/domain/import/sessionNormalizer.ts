@@ -148,7 +148,8 @@ export function normalizeSession(
 
   const normalizedSets = normalizeSets(logged, options);
   const hasLongName = [logged.title, ...names].some((name) => name.length > MAX_NAME_LENGTH);
-  if (hasLongName || notes.length > MAX_NOTES_LENGTH)
+  if (hasLongName || notes.length > MAX_NOTES_LENGTH) {
     normalizedSets.adjustments.push('shortenedText');
+  }
   return { session, exercises, ...normalizedSets };
 }

@@ -7,7 +7,8 @@ import type { ReadinessDay } from '@/models/readiness';
 export function getCalibrationDayCount(day: ReadinessDay): number | null {
   const suppliedReadings = [day.hrv, day.rhr].filter((reading) => reading.value !== null);
   if (day.yesterdayRhr !== null) suppliedReadings.push(day.rhr);
-  if (suppliedReadings.length === 0 || suppliedReadings.some((reading) => reading.baseline))
+  if (suppliedReadings.length === 0 || suppliedReadings.some((reading) => reading.baseline)) {
     return null;
+  }
   return Math.max(...suppliedReadings.map((reading) => reading.baselineDayCount));
 }

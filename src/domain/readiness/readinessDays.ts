@@ -55,8 +55,9 @@ function buildTimeline(history: ReadinessHistory, firstDayNumber: number): Timel
     const dayIndex = toDayNumber(signals.date) - firstDayNumber;
     addObservation('hrv', dayIndex, signals.hrvMs, signals.hrvSeriesId);
     addObservation('rhr', dayIndex, signals.rhrBpm, signals.rhrSeriesId);
-    if (!timeline.sleep[dayIndex])
+    if (!timeline.sleep[dayIndex]) {
       addObservation('sleep', dayIndex, signals.sleepMin, signals.sleepSeriesId);
+    }
   }
   return timeline;
 }
@@ -68,8 +69,9 @@ function hasScore(inputs: ScoreInputs, loadsByDay: LoadsByDay, dayNumber: number
       inputs.yesterdayRhr ??
       inputs.sleep.value ??
       inputs.checkIn) !== null
-  )
+  ) {
     return true;
+  }
   for (let daysAgo = 0; daysAgo < CHRONIC_DAYS; daysAgo += 1) {
     if (loadsByDay.has(dayNumber - daysAgo)) return true;
   }

@@ -40,8 +40,9 @@ export function getReadingGap(
 ): ReadingGap | null {
   const syncGap = getSyncGap(kind, sync);
   if (syncGap) return syncGap;
-  if (latest && countDaysBetween(latest.date, today) <= (MAX_AGE_DAYS[kind] ?? Infinity))
+  if (latest && countDaysBetween(latest.date, today) <= (MAX_AGE_DAYS[kind] ?? Infinity)) {
     return null;
+  }
   if (hasUnusedSamples) return 'unusable';
   if (latest) return 'stale';
   return sync.record.access?.status === 'unknown' ? 'missingOrDenied' : 'missing';

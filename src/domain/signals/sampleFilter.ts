@@ -11,8 +11,9 @@ const PLAUSIBLE_RANGES: Record<Exclude<SignalKind, 'sleep'>, Limits> = {
 function isPlausible(sample: SourceSample, now: number): boolean {
   if (![sample.start, sample.end, sample.value].every(Number.isFinite)) return false;
   if (sample.start > now || sample.end < sample.start) return false;
-  if (sample.kind === 'sleep')
+  if (sample.kind === 'sleep') {
     return sample.end > sample.start && sample.end - sample.start <= DAY_MS;
+  }
   const { min, max } = PLAUSIBLE_RANGES[sample.kind];
   return sample.value >= min && sample.value <= max;
 }

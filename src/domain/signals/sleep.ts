@@ -118,8 +118,9 @@ function chooseMainEpisode(episodes: readonly SleepEpisode[]): SleepEpisode | un
   );
   const longest = findLongestEpisode(candidates);
   const longestStaged = findLongestEpisode(candidates.filter((episode) => episode.hasStages));
-  if (longest && longestStaged && longestStaged.asleepMs >= MIN_STAGED_SHARE * longest.asleepMs)
+  if (longest && longestStaged && longestStaged.asleepMs >= MIN_STAGED_SHARE * longest.asleepMs) {
     return longestStaged;
+  }
   return longest;
 }
 

@@ -17,8 +17,9 @@ type MatchableSession = Pick<Session, 'activityType' | 'start' | 'durationMin'> 
 
 /** Both resistance, both cardio or both restorative; hybrid matches the first two. */
 export function areTypesCompatible(left: ActivityType, right: ActivityType): boolean {
-  if (isRestorativeType(left) || isRestorativeType(right))
+  if (isRestorativeType(left) || isRestorativeType(right)) {
     return isRestorativeType(left) && isRestorativeType(right);
+  }
   if (left === 'hybrid' || right === 'hybrid') return true;
   return isResistanceType(left) === isResistanceType(right);
 }

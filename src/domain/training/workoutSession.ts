@@ -37,8 +37,9 @@ export function buildWorkoutSession(
 
 /** True if `workout` is the session's own, or the first of its copies that has a heart rate. */
 function isDefinedByWorkout(session: Session, workout: HealthWorkout): boolean {
-  if (session.origin !== 'health' || session.isUserEdited || session.importKey !== null)
+  if (session.origin !== 'health' || session.isUserEdited || session.importKey !== null) {
     return false;
+  }
   return (
     session.healthWorkoutId === workout.id || (session.avgHr === null && workout.avgHr !== null)
   );

@@ -141,8 +141,9 @@ describe('Health data', () => {
       '52 bpm',
       '45 min',
       '151 bpm',
-    ])
+    ]) {
       expect(screen.getByText(text)).toBeVisible();
+    }
   });
 
   test('says why each reading is missing', async () => {

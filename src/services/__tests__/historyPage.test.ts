@@ -22,8 +22,9 @@ async function listNames(filter: HistoryFilter = {}): Promise<string[]> {
 }
 
 async function saveNamedSessions(names: readonly string[]): Promise<void> {
-  for (const [index, name] of names.entries())
+  for (const [index, name] of names.entries()) {
     await saveTestSession(context, { name, start: NOW - (index + 1) * DAY_MS });
+  }
 }
 
 describe('paging', () => {

@@ -27,11 +27,13 @@ it('counts rest days when the first session is older than every window read', as
 
 it('gives the overview and the detail view the same series', async () => {
   const context = await createTestContext();
-  for (let daysAgo = 1; daysAgo < 100; daysAgo += 3)
+  for (let daysAgo = 1; daysAgo < 100; daysAgo += 3) {
     await saveTestSession(context, { start: NOW - daysAgo * DAY_MS, durationMin: 20 + daysAgo });
+  }
 
-  for (const series of (await loadTrends(context, 30)).series)
+  for (const series of (await loadTrends(context, 30)).series) {
     expect((await loadTrendDetail(context, series.metric, 30)).series).toEqual(series);
+  }
 });
 
 it.each([0, 1, 2, 3, 4, 5, 6])(

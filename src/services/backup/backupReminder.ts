@@ -15,8 +15,9 @@ export async function isBackupReminderDue(
 ): Promise<boolean> {
   const cutoff = context.getNow() - REMINDER_INTERVAL_MS;
   const lastBackupAt = settings.lastBackupAt ?? -Infinity;
-  if (Math.max(lastBackupAt, settings.backupReminderDismissedAt ?? -Infinity) > cutoff)
+  if (Math.max(lastBackupAt, settings.backupReminderDismissedAt ?? -Infinity) > cutoff) {
     return false;
+  }
 
   const changes = await context.database.read(findChangeInterval);
   return changes !== null && changes.start <= cutoff && changes.end > lastBackupAt;

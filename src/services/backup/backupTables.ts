@@ -15,8 +15,9 @@ const CHUNK_SIZE = 5000;
 type Row = Record<string, unknown>;
 
 function decodeRow(key: TableKey, columns: readonly string[], values: unknown): Row {
-  if (!Array.isArray(values) || values.length !== columns.length)
+  if (!Array.isArray(values) || values.length !== columns.length) {
     throw createTableRefusal(key, 'row');
+  }
   const row: Row = {};
   columns.forEach((column, index) => {
     row[column] = values[index];
@@ -38,8 +39,9 @@ async function decodeTable(
   { columns, rows }: EncodedTable,
   addProgress: (rowCount: number) => Promise<void>,
 ): Promise<Row[]> {
-  if ([...columns].sort().join() !== Object.keys(TABLES[key].columns).sort().join())
+  if ([...columns].sort().join() !== Object.keys(TABLES[key].columns).sort().join()) {
     throw createTableRefusal(key, 'columns');
+  }
 
   const schema = z.compile<z.ZodType>(ROW_SCHEMAS[key]);
   const decodedRows: Row[] = [];
@@ -54,8 +56,9 @@ async function decodeTable(
     }
     await addProgress(chunk.length);
   }
-  if (hasDuplicateKey(decodedRows, TABLES[key].primaryKey))
+  if (hasDuplicateKey(decodedRows, TABLES[key].primaryKey)) {
     throw createTableRefusal(key, 'duplicate');
+  }
   return decodedRows;
 }
 
@@ -70,8 +73,9 @@ function assertReferences(snapshot: Snapshot): void {
     ['healthWorkouts', snapshot.healthWorkouts.map((row) => row.sessionId), sessionIds],
   ];
   for (const [key, referencedIds, existingIds] of references) {
-    if (referencedIds.some((id) => id !== null && !existingIds.has(id)))
+    if (referencedIds.some((id) => id !== null && !existingIds.has(id))) {
       throw createTableRefusal(key, 'reference');
+    }
   }
 }
 

@@ -65,13 +65,15 @@ export async function parseBackup(
     header &&
     (header.formatVersion > BACKUP_FORMAT_VERSION ||
       isNewerVersion(header.appVersion, context.appVersion))
-  )
+  ) {
     throw new UserError(REFUSALS.newer);
+  }
 
   await yieldToEventLoop();
   // Hashing the parsed value accepts a file that an editor only indented or re-encoded.
-  if ((await context.hashText(JSON.stringify(payload))) !== sha256)
+  if ((await context.hashText(JSON.stringify(payload))) !== sha256) {
     throw new UserError(REFUSALS.edited);
+  }
 
   const result = backupPayloadSchema.safeParse(payload);
   if (!result.success) throw new UserError(REFUSALS.invalidStructure, { cause: result.error });

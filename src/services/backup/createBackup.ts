@@ -52,13 +52,15 @@ export async function createBackup(
   onProgress?: ProgressListener,
 ): Promise<SharedFile> {
   const payload = await loadPayload(context, onProgress);
-  if (!hasRows(payload.rowCounts))
+  if (!hasRows(payload.rowCounts)) {
     throw new UserError('There’s nothing to back up yet. Log a session or check in first.');
+  }
 
   const text = await serializeBackup(context, payload);
-  if (exceedsSizeLimit(text))
+  if (exceedsSizeLimit(text)) {
     throw new UserError(
       `Your data is over the ${MAX_BACKUP_MEGABYTES} MB limit for a backup. Export it as JSON instead.`,
     );
+  }
   return { name: `${BACKUP_FORMAT}-${toLocalDate(payload.createdAt)}.json`, type: 'json', text };
 }

@@ -23,8 +23,9 @@ export async function createCsvExport(
   const snapshot = await context.database.read((sql) =>
     selectSnapshot(sql, SESSION_TABLE_KEYS, onProgress),
   );
-  if (snapshot.sessions.length === 0)
+  if (snapshot.sessions.length === 0) {
     throw new UserError('There are no sessions to export yet. Log or import one first.');
+  }
 
   const columns = createCsvColumns(settings);
   const rows = listExportedSessions(snapshot).map((session) =>

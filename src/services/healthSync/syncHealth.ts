@@ -66,8 +66,9 @@ async function syncKind(
     // Each workout costs several queries, so a long history can exceed every quota period. Storing
     // workouts deletes nothing, so the complete windows are kept and a later sync reads the rest.
     const workouts = filterUsableWorkouts(items, context.getNow());
-    if (workouts.length > 0)
+    if (workouts.length > 0) {
       await database.write((sql) => storeWorkouts(sql, context, workouts, settings.birthYear));
+    }
     return { items: workouts, unreadEnd };
   }
   const { items, unreadEnd } = await readWindows(
@@ -76,8 +77,9 @@ async function syncKind(
     onProgress,
   );
   const samples = unreadEnd === null ? filterUsableSamples(items, context.getNow()) : [];
-  if (samples.length > 0)
+  if (samples.length > 0) {
     await database.write((sql) => replaceCachedSamples(sql, kind, samples, settings));
+  }
   return { items: samples, unreadEnd };
 }
 
@@ -113,10 +115,12 @@ export async function syncHealth(
         (share) => onProgress?.((kindIndex + share) / kinds.length),
       );
       if (items.length > 0) record.lastDataReadAt[kind] = now;
-      if (kind === 'workout' && (items.length > 0 || unreadEnd === null))
+      if (kind === 'workout' && (items.length > 0 || unreadEnd === null)) {
         record.workoutBackfillEnd = unreadEnd;
-      for (const { end } of items)
+      }
+      for (const { end } of items) {
         record.newestRecordAt = Math.max(record.newestRecordAt ?? 0, Math.min(end, now));
+      }
       if (unreadEnd !== null) {
         // Further reads would extend the rate limit.
         for (const unreadKind of kinds.slice(kindIndex)) record.failures[unreadKind] = 'quota';

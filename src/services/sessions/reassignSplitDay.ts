@@ -21,8 +21,9 @@ export function reassignSplitDay(
   return context.database.write(async (sql) => {
     const session = await readSession(sql, sessionId);
     const days = await selectScheduledDays(sql);
-    if (splitDayId !== null && !days.some((day) => day.id === splitDayId))
+    if (splitDayId !== null && !days.some((day) => day.id === splitDayId)) {
       throw new UserError('That day is no longer in your split.');
+    }
     // Strictly later than every other assignment, even if the clock was set back.
     const assignedAt = Math.max(now, ...days.map((day) => (day.lastAssignedAt ?? 0) + 1));
     const splitAssignedAt = splitDayId === null ? null : assignedAt;

@@ -208,10 +208,11 @@ test('the forecast and guidance never contradict the decision', () => {
       const marker = buildForecast(snapshot, SCHEDULE)?.marker;
       const maxRpe = isTrainingDecision(decision) ? decision.maxRpe : 3;
 
-      if (marker)
+      if (marker) {
         expect(['keepLight', 'trainNow', 'trainLater'].includes(marker)).toBe(
           isTrainingDecision(decision),
         );
+      }
       if (marker === 'keepLight') expect(maxRpe).toBe(6);
       for (const option of listSessionOptions(snapshot, decision)) {
         expect(option.maxRpe).toBeLessThanOrEqual(maxRpe);

@@ -35,8 +35,9 @@ function failPage(
   const source = context.healthSource;
   let pageIndex = 0;
   function checkRead(kind: SyncKind): void {
-    if (kind === failingKind && pageIndex++ === failingPageIndex)
+    if (kind === failingKind && pageIndex++ === failingPageIndex) {
       throw new HealthReadError(failure, `Page ${failingPageIndex} of ${kind} failed`);
+    }
   }
   context.healthSource = {
     ...source,
@@ -76,8 +77,9 @@ describe.each(SYNC_KINDS)('a failed %s read', (kind) => {
 
   it('does not stop the other kinds', async () => {
     await syncStoreState(context, { failures: { [kind]: 'timeout' } });
-    for (const otherKind of SYNC_KINDS.filter((other) => other !== kind))
+    for (const otherKind of SYNC_KINDS.filter((other) => other !== kind)) {
       expect(await loadKindRows(otherKind)).toHaveLength(20);
+    }
   });
 
   it('is made up in full by the next sync', async () => {

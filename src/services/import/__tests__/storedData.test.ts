@@ -189,8 +189,9 @@ it('leaves the database unchanged whichever statement fails', async () => {
       exerciseIdsByName: new Map([['Atlas Thing', 'running']]),
     });
   const reference = await createTestContext();
-  for (const target of [reference, context])
+  for (const target of [reference, context]) {
     await saveTestSession(target, { topSets: [buildTopSet(90, 5)] });
+  }
   const statements = await recordStatements(reference, () => runImport(reference));
   const before = await dumpDatabase(context);
 

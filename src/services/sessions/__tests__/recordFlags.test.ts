@@ -38,8 +38,9 @@ type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? V
 async function mergeByName(context: NodeContext, names: readonly string[]): Promise<void> {
   const index = await context.database.read(readExerciseIndex);
   const [source, target] = names.map((name) => index.findByName(name));
-  if (source && target && source !== target && index.isCustom(source.id))
+  if (source && target && source !== target && index.isCustom(source.id)) {
     await mergeExercises(context, source.id, target.id);
+  }
 }
 
 async function applyOperation(context: NodeContext, sessionIds: string[], operation: Operation) {
@@ -66,8 +67,9 @@ function recomputeFlags(
     isAssisted(exerciseId) || reps > 10 ? 0 : Math.round((weightKg * (30 + reps)) / 3);
   return topSets.map((topSet, index) => {
     const isBeaten = topSets.some((other, otherIndex) => {
-      if (other.exerciseId !== topSet.exerciseId || other.sessionStart > topSet.sessionStart)
+      if (other.exerciseId !== topSet.exerciseId || other.sessionStart > topSet.sessionStart) {
         return false;
+      }
       const margin = getScore(other) - getScore(topSet);
       return otherIndex < index ? margin >= 0 : margin > 0;
     });
