@@ -18,7 +18,8 @@ const MIN_Y_LABEL_LENGTH = 3;
 export const X_AXIS_HEIGHT = LABEL_HEIGHT + spacing.xs;
 
 export function getYAxisWidth(labelTexts: readonly string[]): number {
-  return CHARACTER_WIDTH * Math.max(MIN_Y_LABEL_LENGTH, ...labelTexts.map((text) => text.length));
+  const maxLength = Math.max(MIN_Y_LABEL_LENGTH, ...labelTexts.map((text) => text.length));
+  return CHARACTER_WIDTH * maxLength + spacing.xs;
 }
 
 /** Whether `index` is an end label with a neighbour closer than its own width. */

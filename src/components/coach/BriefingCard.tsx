@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, CardHeader, showToast, Stack, Text } from '@/components/ui';
 import { buildBriefing } from '@/domain/coaching/briefing';
@@ -14,6 +15,7 @@ import type { SplitDay } from '@/models/split';
 import type { TodaySnapshot } from '@/models/today';
 import { loadOptionTemplate } from '@/services/guidance';
 import { chooseDayForToday } from '@/services/split';
+import { spacing } from '@/theme/tokens';
 
 function BriefingButton({
   action,
@@ -61,7 +63,7 @@ export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactEl
   const isTrainingAdvised =
     isTrainingDecision(decision) && getWakingDay(snapshot.now, schedule).phase !== 'pastBedtime';
   return (
-    <Card>
+    <Card gap="sm" style={styles.card}>
       <Stack gap="xs">
         <CardHeader caption="Coach briefing" color="accent" />
         <Text variant="cardTitle">{headline}</Text>
@@ -76,3 +78,5 @@ export function BriefingCard({ snapshot }: { snapshot: TodaySnapshot }): ReactEl
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md } });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
 import { MAX_SCORE } from '@/domain/readiness/score';
@@ -11,6 +12,7 @@ import {
   type ReadinessDay,
 } from '@/models/readiness';
 import { useSyncStore } from '@/stores/syncStore';
+import { spacing } from '@/theme/tokens';
 import { capitalizeText, formatSigned } from '@/utils/format';
 
 import { ContributorRow } from './ContributorRow';
@@ -23,7 +25,7 @@ const MIN_SCALE_POINTS = 16;
 
 function ModifierList({ modifiers }: { modifiers: readonly Modifier[] }): ReactElement {
   return (
-    <Row isWrapping accessible>
+    <Row isWrapping accessible style={styles.footnote}>
       <Text variant="caption">Modifiers</Text>
       {modifiers.map(({ key, points }) => (
         <Badge
@@ -55,7 +57,7 @@ export function ReadinessCard({
   const scalePoints = Math.max(MIN_SCALE_POINTS, ...Object.values(components).map(Math.abs));
 
   return (
-    <Card gap="sm">
+    <Card gap="xs" style={styles.card}>
       <Stack gap="md">
         <ReadinessSummary day={day} readiness={readiness} now={now} />
         <Divider />
@@ -73,7 +75,9 @@ export function ReadinessCard({
         ))}
       </Stack>
       {(score === 0 || score === MAX_SCORE) && (
-        <Text variant="detail">The score stops at {score}, so the points are scaled to fit.</Text>
+        <Text variant="detail" style={styles.footnote}>
+          The score stops at {score}, so the points are scaled to fit.
+        </Text>
       )}
       {activeModifiers.length > 0 && <ModifierList modifiers={activeModifiers} />}
       {openKey && (
@@ -91,3 +95,9 @@ export function ReadinessCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tighter than other cards, so that the briefing's button is on the first screen.
+  card: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  footnote: { paddingBottom: spacing.sm },
+});
