@@ -5,12 +5,8 @@ import {
   type SourceSample,
   type SourceWorkout,
 } from '@/models/health';
-import type { SyncKind } from '@/models/healthSync';
-import {
-  HealthReadError,
-  type HealthReadFailure,
-  type HealthSource,
-} from '@/platform/health/healthSource';
+import type { HealthReadFailure, SyncKind } from '@/models/healthSync';
+import { HealthReadError, type HealthSource } from '@/platform/health/healthSource';
 
 interface FakeHealthOptions {
   samples: SourceSample[];

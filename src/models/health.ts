@@ -62,6 +62,7 @@ export const healthWorkoutSchema = z.object({
   sessionId: z.string().nullable(),
 });
 export type HealthWorkout = z.infer<typeof healthWorkoutSchema>;
+export type WorkoutMetric = 'avgHr' | 'energyKcal';
 
 /** A workout as the health store returns it. `utcOffsetMin` is null when the record has no zone. */
 export type SourceWorkout = Omit<HealthWorkout, 'sessionId' | 'utcOffsetMin'> & {

@@ -8,6 +8,9 @@ export const SYNC_KINDS = ['sleep', 'hrv', 'rhr', 'workout'] as const;
 const syncKindSchema = z.enum(SYNC_KINDS);
 export type SyncKind = z.infer<typeof syncKindSchema>;
 
+const healthReadFailureSchema = z.enum(['permission', 'quota', 'timeout', 'unknown']);
+export type HealthReadFailure = z.infer<typeof healthReadFailureSchema>;
+
 /** The outcome of the latest sync. It describes this phone, so a backup omits it. */
 export const syncRecordSchema = z.object({
   access: healthAccessSchema.nullable().default(null),
@@ -18,9 +21,7 @@ export const syncRecordSchema = z.object({
   workoutBackfillEnd: instantSchema.nullable().default(null),
   /** The end of the newest record of any kind that this sync returned. */
   newestRecordAt: instantSchema.nullable().default(null),
-  failures: z
-    .partialRecord(syncKindSchema, z.enum(['permission', 'quota', 'timeout', 'unknown']))
-    .default({}),
+  failures: z.partialRecord(syncKindSchema, healthReadFailureSchema).default({}),
 });
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 

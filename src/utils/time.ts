@@ -1,8 +1,9 @@
-import type { DateRange, LocalDate, TimeOfDay } from '@/models/time';
+import type { DateRange, Interval, LocalDate, TimeOfDay } from '@/models/time';
 
 // Integer arithmetic instead of date-fns: these run per row, where date-fns is slow on Hermes.
 
-export const MINUTE_MS = 60_000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAY_MIN = 24 * 60;
@@ -100,4 +101,9 @@ export function toInstant(date: LocalDate, minuteOfDay: number): number {
     0,
     minuteOfDay,
   ).getTime();
+}
+
+/** Returns the length of the intersection; 0 or less when the intervals are disjoint. */
+export function getOverlapMs(left: Interval, right: Interval): number {
+  return Math.min(left.end, right.end) - Math.max(left.start, right.start);
 }

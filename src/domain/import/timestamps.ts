@@ -1,6 +1,6 @@
 import type { DateOrder } from '@/models/import';
 import type { LocalDate } from '@/models/time';
-import { DAY_MS, fromDayNumber, MINUTE_MS, toDayNumber, toInstant } from '@/utils/time';
+import { DAY_MS, fromDayNumber, MINUTE_MS, SECOND_MS, toDayNumber, toInstant } from '@/utils/time';
 
 import { findMonthByName } from './monthNames';
 
@@ -28,7 +28,7 @@ const NAME_THEN_DAY_DATE = /^([^\d ]+) (\d{1,2}),? (\d{4})$/;
 const SERIAL_DATE = /^[345]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_OF_UNIX_EPOCH = 25_569;
 
-const DAY_SEC = DAY_MS / 1000;
+const DAY_SEC = DAY_MS / SECOND_MS;
 const MIN_YEAR = 1970;
 
 function createDate(
@@ -117,7 +117,7 @@ export function resolveInstant(timestamp: Timestamp, order: DateOrder): number |
   if (secondOfDay === null) return null;
   const date = resolveDate(timestamp, order);
   if (utcOffsetMin === null) {
-    return toInstant(date, Math.floor(secondOfDay / 60)) + (secondOfDay % 60) * 1000;
+    return toInstant(date, Math.floor(secondOfDay / 60)) + (secondOfDay % 60) * SECOND_MS;
   }
-  return toDayNumber(date) * DAY_MS + secondOfDay * 1000 - utcOffsetMin * MINUTE_MS;
+  return toDayNumber(date) * DAY_MS + secondOfDay * SECOND_MS - utcOffsetMin * MINUTE_MS;
 }

@@ -1,3 +1,4 @@
+import type { WorkoutMetric } from '@/models/health';
 import { SESSION_LIMITS } from '@/models/session';
 import type { SessionDraft } from '@/models/sessionDraft';
 import type { WeightUnit } from '@/models/settings';
@@ -10,7 +11,7 @@ import type { FormSections } from './formSections';
 
 export const SET_KEYS = ['weight', 'reps', 'setCount'] as const;
 
-export type MeasurementKey = 'durationMin' | 'avgHr' | 'energyKcal';
+export type MeasurementKey = 'durationMin' | WorkoutMetric;
 
 export interface SetField {
   key: (typeof SET_KEYS)[number];

@@ -4,7 +4,7 @@ import { SESSION_LIMITS, type Session } from '@/models/session';
 import { SPORT_DEFINITIONS } from '@/models/sport';
 import type { Interval } from '@/models/time';
 import { findMaxBy } from '@/utils/collections';
-import { MINUTE_MS, toLocalDate } from '@/utils/time';
+import { getOverlapMs, MINUTE_MS, toLocalDate } from '@/utils/time';
 
 import { calculateSessionLoad, getSessionInterval } from './sessionLoad';
 
@@ -46,9 +46,8 @@ function scoreMatch(session: MatchableSession, workout: MatchableWorkout): numbe
     return isSameDate && isResistanceType(workoutType) ? score : 0;
   }
 
-  const workoutEnd = getSessionInterval({ start: workout.start, durationMin }).end;
-  const overlapMs =
-    Math.min(getSessionInterval(session).end, workoutEnd) - Math.max(session.start, workout.start);
+  const workoutInterval = getSessionInterval({ start: workout.start, durationMin });
+  const overlapMs = getOverlapMs(getSessionInterval(session), workoutInterval);
   const overlapShare = overlapMs / (Math.max(session.durationMin, durationMin) * MINUTE_MS);
   return overlapShare >= MIN_OVERLAP_SHARE ? overlapShare : 0;
 }

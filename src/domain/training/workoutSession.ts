@@ -1,4 +1,4 @@
-import type { HealthWorkout } from '@/models/health';
+import type { HealthWorkout, WorkoutMetric } from '@/models/health';
 import { createSessionInput, type Session } from '@/models/session';
 import { SPORT_DEFINITIONS } from '@/models/sport';
 import { mapToRecord } from '@/utils/collections';
@@ -67,7 +67,7 @@ export function updateWorkoutSession(
     };
   }
 
-  function getNewMetric(metric: 'avgHr' | 'energyKcal'): number | null {
+  function getNewMetric(metric: WorkoutMetric): number | null {
     return linkedWorkouts.some((linked) => linked[metric] !== null) ? null : workout[metric];
   }
   const metrics = { avgHr: getNewMetric('avgHr'), energyKcal: getNewMetric('energyKcal') };

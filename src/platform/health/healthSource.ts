@@ -1,4 +1,5 @@
 import type { HealthAccess, SignalKind, SourceSample, SourceWorkout } from '@/models/health';
+import type { HealthReadFailure } from '@/models/healthSync';
 
 /** Read-only access to the phone's health store. `from` and `to` are epoch milliseconds. */
 export interface HealthSource {
@@ -14,8 +15,6 @@ export interface HealthSource {
   /** Opens the system screen where the user changes access, or installs or updates the store. */
   openSettings(): Promise<void>;
 }
-
-export type HealthReadFailure = 'permission' | 'quota' | 'timeout' | 'unknown';
 
 export class HealthReadError extends Error {
   constructor(

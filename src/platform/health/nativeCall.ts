@@ -1,4 +1,6 @@
-import { HealthReadError, type HealthReadFailure } from './healthSource';
+import type { HealthReadFailure } from '@/models/healthSync';
+
+import { HealthReadError } from './healthSource';
 
 const QUERY_TIMEOUT_MS = 30_000;
 /** A permission prompt stays open until the user answers it. */

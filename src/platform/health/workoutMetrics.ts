@@ -1,11 +1,11 @@
-import type { SourceWorkout } from '@/models/health';
+import type { SourceWorkout, WorkoutMetric } from '@/models/health';
+import { calculateMean } from '@/utils/math';
 
 import { HealthReadError } from './healthSource';
 
 const MIN_HEART_RATE_BPM = 25;
 const MAX_HEART_RATE_BPM = 250;
 
-type WorkoutMetric = 'avgHr' | 'energyKcal';
 type WorkoutMetricReader = (workout: SourceWorkout) => Promise<number | null>;
 
 interface HeartRateReading {
@@ -29,7 +29,7 @@ export function calculateAverageHeartRate(
   const preferred = plausible.filter(({ source }) => source === preferredSource);
   const selected = preferred.length > 0 ? preferred : plausible;
   if (selected.length === 0) return null;
-  return Math.round(selected.reduce((sum, { bpm }) => sum + bpm, 0) / selected.length);
+  return Math.round(calculateMean(selected.map(({ bpm }) => bpm)));
 }
 
 /**

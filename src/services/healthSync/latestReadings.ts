@@ -5,7 +5,7 @@ import {
   findLatestWorkout,
 } from '@/database/latestReadingQueries';
 import { getWorkoutDurationMin } from '@/domain/training/workoutMatching';
-import type { HealthKind, SignalKind } from '@/models/health';
+import type { HealthKind, SignalKind, WorkoutMetric } from '@/models/health';
 import type { LatestReading } from '@/models/healthSync';
 import type { ServiceContext } from '@/services/context';
 import { toLocalDate } from '@/utils/time';
@@ -23,7 +23,7 @@ async function readSignal(sql: Sql, kind: SignalKind): Promise<LatestReading> {
 }
 
 /** Without `metric`, the value is the workout's duration. */
-async function readWorkout(sql: Sql, metric?: 'avgHr' | 'energyKcal'): Promise<LatestReading> {
+async function readWorkout(sql: Sql, metric?: WorkoutMetric): Promise<LatestReading> {
   const workout = await findLatestWorkout(sql, metric ?? 'start');
   const value = workout && (metric ? workout[metric] : getWorkoutDurationMin(workout));
   return {

@@ -1,7 +1,8 @@
 import { aggregateRecord, readRecords } from 'react-native-health-connect';
 
+import type { HealthReadFailure } from '@/models/healthSync';
 import type { Interval } from '@/models/time';
-import { HealthReadError, type HealthReadFailure } from '@/platform/health/healthSource';
+import { HealthReadError } from '@/platform/health/healthSource';
 import { createNativeCaller, type NativeError } from '@/platform/health/nativeCall';
 
 // The payload types follow the library's React*Record.kt and list only the fields in use. Its

@@ -6,7 +6,7 @@ import {
   fillWorkoutMetric,
   toPositiveOrNull,
 } from '@/platform/health/workoutMetrics';
-import { HOUR_MS } from '@/utils/time';
+import { getOverlapMs, HOUR_MS } from '@/utils/time';
 
 import {
   aggregateActiveEnergy,
@@ -52,7 +52,7 @@ async function readRawActiveEnergy(workout: SourceWorkout): Promise<number | nul
   const totalsBySource = new Map<string, number>();
   for (const record of records) {
     const { start, end } = toInterval(record);
-    const overlapMs = Math.min(end, workout.end) - Math.max(start, workout.start);
+    const overlapMs = getOverlapMs({ start, end }, workout);
     if (overlapMs <= 0) continue;
     const source = record.metadata.dataOrigin;
     const energyKcal = (record.energy.inKilocalories * overlapMs) / (end - start);

@@ -1,7 +1,7 @@
 import { NativeModules } from 'react-native';
 
+import type { HealthReadFailure } from '@/models/healthSync';
 import type { Interval } from '@/models/time';
-import type { HealthReadFailure } from '@/platform/health/healthSource';
 import {
   createNativeCaller,
   PROMPT_TIMEOUT_MS,

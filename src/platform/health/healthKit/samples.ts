@@ -1,12 +1,10 @@
 import type { SignalKind, SleepStage, SourceSample } from '@/models/health';
 import type { Interval } from '@/models/time';
 import { startsInRange } from '@/platform/health/timeRange';
-import { MINUTE_MS } from '@/utils/time';
+import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { queryHealthKit, type HealthKitSample } from './client';
 import { getRecordUtcOffsetMin, parseHealthKitDate } from './dates';
-
-const SECOND_MS = 1000;
 
 // UNKNOWN is omitted: it is a category value newer than the library, and may not be sleep.
 const SLEEP_STAGES: Record<string, SleepStage> = {

@@ -1,6 +1,11 @@
 import { getHealthStatus } from '@/domain/signals/healthStatus';
-import { EMPTY_SYNC_RECORD, SYNC_KINDS, type SyncKind } from '@/models/healthSync';
-import { HealthReadError, type HealthReadFailure } from '@/platform/health/healthSource';
+import {
+  EMPTY_SYNC_RECORD,
+  SYNC_KINDS,
+  type HealthReadFailure,
+  type SyncKind,
+} from '@/models/healthSync';
+import { HealthReadError } from '@/platform/health/healthSource';
 import { storedSyncRecord } from '@/services/storedValues';
 import { addDays } from '@/utils/time';
 import type { NodeContext } from '@dev/node/nodeContext';

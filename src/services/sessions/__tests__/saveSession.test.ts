@@ -92,7 +92,7 @@ describe('with an imported workout', () => {
     expect(workouts.map(({ sessionId }) => sessionId)).toEqual([id, id]);
   });
 
-  test('a session that names it absorbs it without an overlap', async () => {
+  test('a session that names it merges it without an overlap', async () => {
     await saveTestSession(context, { start: NOW - DAY_MS, healthWorkoutId: WORKOUT.id });
     expect(await loadSessionRows(context)).toMatchObject([{ origin: 'form', avgHr: 120 }]);
   });
@@ -106,7 +106,7 @@ describe('with an imported workout', () => {
     expect(await loadSessionRows(context)).toHaveLength(2);
   });
 
-  test('an edit that moves a session over it absorbs it', async () => {
+  test('an edit that moves a session over it merges it', async () => {
     const { id } = await saveTestSession(context, { start: NOW - 5 * HOUR_MS });
     await editSession(id, {});
     expect(await loadSessionRows(context)).toMatchObject([{ id, healthWorkoutId: WORKOUT.id }]);
