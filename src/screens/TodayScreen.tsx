@@ -15,7 +15,7 @@ import { colors } from '@/theme/tokens';
 import { formatDate } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
 
-const SKELETON_HEIGHTS = [420, 210];
+const SKELETON_HEIGHTS = [382, 230];
 
 export function TodayScreen(): ReactElement {
   const context = useAppContext();

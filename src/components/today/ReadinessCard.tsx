@@ -58,7 +58,7 @@ export function ReadinessCard({
 
   return (
     <Card gap="xs" style={styles.card}>
-      <Stack gap="md">
+      <Stack gap="sm">
         <ReadinessSummary day={day} readiness={readiness} now={now} />
         <Divider />
       </Stack>

@@ -18,7 +18,7 @@ import { MIN_BASELINE_DAYS } from '@/domain/signals/baseline';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 import { BAND_LABELS, type Readiness, type ReadinessDay } from '@/models/readiness';
 import { useSyncStore } from '@/stores/syncStore';
-import { FIXED_LAYOUT_FONT_SCALE, sizes } from '@/theme/tokens';
+import { sizes } from '@/theme/tokens';
 import { BAND_TONES } from '@/theme/tones';
 import { formatRelativeDateTime, formatTime } from '@/utils/format';
 import { toLocalDate } from '@/utils/time';
@@ -74,7 +74,7 @@ export function ReadinessSummary({ day, readiness, now }: ReadinessSummaryProps)
         <Text
           variant={isCalibrating || isCompact ? 'detailStrong' : 'caption'}
           color={isCalibrating ? 'accent' : BAND_TONES[band]}
-          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          maxFontSizeMultiplier={1}
         >
           {isCalibrating ? calibrationText : BAND_LABELS[band]}
         </Text>
