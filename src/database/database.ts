@@ -8,13 +8,18 @@ export interface Database {
   write<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
 }
 
+// With the default 2 MB page cache and on-disk statement journals, a bulk write spills to disk.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
+`;
+
 /** Configures and migrates `connection`. On failure it closes it and leaves the file unchanged. */
 export async function initializeDatabase(connection: SqlConnection): Promise<Database> {
   try {
-    // A 16 MB page cache: with the default 2 MB, an import or restore spills pages to disk mid-way.
-    await connection.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;',
-    );
+    await connection.execAsync(CONNECTION_SETTINGS);
     await applyMigrations(connection);
   } catch (error) {
     await connection.closeAsync();

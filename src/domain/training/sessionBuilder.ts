@@ -19,9 +19,9 @@ interface NewSessionOptions {
 export function buildSession(fields: SessionFields, options: NewSessionOptions): Session {
   const utcOffsetMin = options.utcOffsetMin ?? getUtcOffsetMin(fields.start);
   return {
+    id: options.id,
     ...fields,
     ...calculateSessionLoad(fields, options.birthYear),
-    id: options.id,
     name: fields.name || getDefaultSessionName(fields, []),
     localDate: toLocalDate(fields.start, utcOffsetMin),
     utcOffsetMin,
