@@ -16,16 +16,23 @@ export interface SampleDay {
   isWatchWorn: boolean;
 }
 
-/** Returns the `dayCount` days that end today. Today has no training yet. */
+function getActivity(date: LocalDate, daysAgo: number, isBadWeek: boolean): SampleDay['activity'] {
+  // On any weekday, the app opens before today's session and with muscles still recovering.
+  if (daysAgo === 0) return 'rest';
+  if (daysAgo === 1) return 'lift';
+  if (isBadWeek && daysAgo < BAD_WEEK.firstDaysAgo - 2) return 'rest';
+  return WEEKLY_ACTIVITIES[getWeekdayIndex(date)] ?? 'rest';
+}
+
+/** Returns the `dayCount` days that end today. */
 export function listSampleDays(now: number, dayCount: number): SampleDay[] {
   return listDates(getTrailingRange(toLocalDate(now), dayCount)).map((date, index) => {
     const daysAgo = dayCount - 1 - index;
     const isBadWeek = daysAgo <= BAD_WEEK.firstDaysAgo && daysAgo >= BAD_WEEK.lastDaysAgo;
-    const isRestDay = daysAgo === 0 || (isBadWeek && daysAgo < BAD_WEEK.firstDaysAgo - 2);
     return {
       date,
       daysAgo,
-      activity: isRestDay ? 'rest' : (WEEKLY_ACTIVITIES[getWeekdayIndex(date)] ?? 'rest'),
+      activity: getActivity(date, daysAgo, isBadWeek),
       isBadWeek,
       isWatchWorn: daysAgo > WATCH_GAP.firstDaysAgo || daysAgo < WATCH_GAP.lastDaysAgo,
     };

@@ -14,7 +14,7 @@ const HRV_READING_COUNT = 4;
 /** The hidden state that drives a day's signals, in standard deviations. Today is a good day. */
 function getRecovery(day: SampleDay, previousDay: SampleDay | undefined): number {
   if (day.daysAgo === 0) return day.isBadWeek ? -1 : 0.85;
-  const trainingEffect = previousDay?.activity === 'lift' ? -0.35 : 0.45;
+  const trainingEffect = previousDay?.activity === 'lift' ? -0.45 : 0.55;
   return getNoise(1, day.daysAgo, 0.7) + trainingEffect + (day.isBadWeek ? -1.7 : 0);
 }
 
