@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Divider, Row, Stack, Text } from '@/components/ui';
 import type { DataSummary } from '@/models/backup';
-import { spacing } from '@/theme/tokens';
+import { FIXED_LAYOUT_FONT_SCALE, spacing } from '@/theme/tokens';
 import { formatDate, formatNumber } from '@/utils/format';
 
 const MEASURES: Record<string, (summary: DataSummary) => string> = {
@@ -13,6 +13,11 @@ const MEASURES: Record<string, (summary: DataSummary) => string> = {
   'Last session': ({ latestSessionDate }) =>
     latestSessionDate === null ? 'None' : formatDate(latestSessionDate, 'withYear'),
 };
+
+/** Three columns cannot stack, so their font scale is capped. */
+function Cell(props: ComponentProps<typeof Text>): ReactElement {
+  return <Text isFlexible maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE} {...props} />;
+}
 
 interface DataComparisonProps {
   phone: DataSummary;
@@ -24,12 +29,12 @@ export function DataComparison({ phone, backup }: DataComparisonProps): ReactEle
     <Stack>
       <Row style={styles.row} aria-hidden>
         <Stack isFlexible />
-        <Text variant="caption" align="right" isFlexible>
+        <Cell variant="caption" align="right">
           Phone
-        </Text>
-        <Text variant="caption" color="accent" align="right" isFlexible>
+        </Cell>
+        <Cell variant="caption" color="accent" align="right">
           Backup
-        </Text>
+        </Cell>
       </Row>
       {Object.entries(MEASURES).map(([label, formatMeasure]) => (
         <Stack
@@ -39,15 +44,13 @@ export function DataComparison({ phone, backup }: DataComparisonProps): ReactEle
         >
           <Divider />
           <Row style={styles.row}>
-            <Text variant="detail" isFlexible>
-              {label}
-            </Text>
-            <Text variant="detailStrong" color="textSecondary" align="right" isFlexible>
+            <Cell variant="detail">{label}</Cell>
+            <Cell variant="detailStrong" color="textSecondary" align="right">
               {formatMeasure(phone)}
-            </Text>
-            <Text variant="detailStrong" align="right" isFlexible>
+            </Cell>
+            <Cell variant="detailStrong" align="right">
               {formatMeasure(backup)}
-            </Text>
+            </Cell>
           </Row>
         </Stack>
       ))}

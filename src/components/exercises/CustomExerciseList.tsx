@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Divider, EmptyState, ListRow, Text } from '@/components/ui';
+import { ListCardSlice } from '@/components/common/ListCardSlice';
+import { EmptyState, ListRow, Text } from '@/components/ui';
 import { searchExercises } from '@/domain/exercises/exerciseSearch';
 import type { Exercise } from '@/models/exercise';
 import { hasMuscles } from '@/models/muscle';
@@ -40,19 +41,20 @@ export function CustomExerciseList({
           Rename an exercise or merge it into another. Its sets and PRs go with it.
         </Text>
       }
-      ItemSeparatorComponent={Divider}
-      renderItem={({ item: exercise }) => (
-        <ListRow
-          icon="dumbbell"
-          tone={hasMuscles(exercise.muscles) ? 'accent' : 'amber'}
-          title={exercise.name}
-          subtitle={`${describeExercise(exercise)} · ${formatCount(sessionCounts.get(exercise.id) ?? 0, 'session')}`}
-          onPress={() => onSelect(exercise)}
-        />
+      renderItem={({ item: exercise, index: rowIndex }) => (
+        <ListCardSlice isFirst={rowIndex === 0} isLast={rowIndex === exercises.length - 1}>
+          <ListRow
+            icon="dumbbell"
+            tone={hasMuscles(exercise.muscles) ? 'accent' : 'amber'}
+            title={exercise.name}
+            subtitle={`${describeExercise(exercise)} · ${formatCount(sessionCounts.get(exercise.id) ?? 0, 'session')}`}
+            onPress={() => onSelect(exercise)}
+          />
+        </ListCardSlice>
       )}
       showsVerticalScrollIndicator={false}
     />
   );
 }
 
-const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.md } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MuscleRolePicker } from '@/components/common/MusclePicker';
-import { Divider, ListRow, Stack, Text, TextField, Toggle } from '@/components/ui';
+import { Divider, Stack, Text, TextField, ToggleRow } from '@/components/ui';
 import { EQUIPMENT_LABELS, PATTERN_LABELS, type Exercise } from '@/models/exercise';
 
 import { OptionChips } from './OptionChips';
@@ -44,16 +44,11 @@ export function ExerciseFields({ values, nameError, onChange }: ExerciseFieldsPr
           }
         />
       </Stack>
-      <ListRow
+      <ToggleRow
         title="Assisted"
         subtitle="The weight helps you, so there is no e1RM or PR."
-        trailing={
-          <Toggle
-            accessibilityLabel="Assisted"
-            value={values.isAssisted}
-            onChange={(isAssisted) => onChange({ isAssisted })}
-          />
-        }
+        value={values.isAssisted}
+        onChange={(isAssisted) => onChange({ isAssisted })}
       />
     </Stack>
   );

@@ -44,7 +44,7 @@ function Question<Value extends string>({
           <ListRow
             key={option.value}
             title={option.label}
-            trailing={<Text>{option.example}</Text>}
+            value={<Text>{option.example}</Text>}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

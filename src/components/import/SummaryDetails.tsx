@@ -35,7 +35,7 @@ function CountSection<Key extends string>({
         <ListRow
           key={key}
           {...labels[key]}
-          trailing={
+          value={
             <Text variant="rowTitle" color={warningKeys.includes(key) ? 'amber' : 'text'}>
               {formatNumber(counts[key])}
             </Text>

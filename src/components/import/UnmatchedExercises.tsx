@@ -44,7 +44,7 @@ export function UnmatchedExercises({
             subtitle={subtitle}
             accessibilityLabel={`Match ${name}, ${subtitle}`}
             hasChevron={false}
-            trailing={
+            value={
               <Text variant="label" color={exercise ? 'green' : 'accent'}>
                 {exercise ? 'Matched' : 'Match'}
               </Text>

@@ -1,7 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, Card, IconButton, Row, Stack, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useIsExtraCompact,
+} from '@/components/ui';
 import { addSet } from '@/domain/log/draftExercises';
 import { previewE1rm, type E1rmPreview } from '@/domain/log/e1rmPreview';
 import type { SetField } from '@/domain/log/numericFields';
@@ -42,7 +51,9 @@ function E1rmHint({ preview, unit }: { preview: E1rmPreview; unit: WeightUnit })
       {preview.isRecord ? (
         <Badge label={label} tone="amber" icon="trophy" />
       ) : (
-        <Text variant="detail">{label}</Text>
+        <Text variant="detail" style={styles.plainHint}>
+          {label}
+        </Text>
       )}
     </Stack>
   );
@@ -60,6 +71,8 @@ export const ExerciseCard = memo(function ExerciseCard({
   const { unit, updateDraft } = rowProps;
   const name = exercise?.name ?? entry.name;
   const preview = previewE1rm(entry.sets, unit, exercise, history);
+  const hint = preview && <E1rmHint preview={preview} unit={unit} />;
+  const isHintBelow = useIsExtraCompact();
   return (
     <Card gap="sm" style={styles.card}>
       <Stack>
@@ -67,9 +80,10 @@ export const ExerciseCard = memo(function ExerciseCard({
           <Text variant="rowTitle" role="heading" numberOfLines={2} isFlexible>
             {name}
           </Text>
-          {preview && <E1rmHint preview={preview} unit={unit} />}
+          {!isHintBelow && hint}
         </Row>
         <Text variant="detail">{describeLastSets(history, unit)}</Text>
+        {isHintBelow && <Row>{hint}</Row>}
       </Stack>
       <Stack>
         <Stack gap="sm">
@@ -109,5 +123,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
   // As tall as the badge, so that the steppers do not move when the PR badge appears.
   titleRow: { minHeight: sizes.touchTarget - spacing.lg },
+  // The badge's padding, so that both forms of the hint have the same height.
+  plainHint: { paddingVertical: spacing.xs },
   actions: { marginRight: -spacing.md },
 });

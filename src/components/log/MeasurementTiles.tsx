@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 
-import { FieldError, Row, Stack } from '@/components/ui';
+import { FieldError, Row, Stack, useIsExtraCompact } from '@/components/ui';
 import { selectStart } from '@/domain/log/draftWorkouts';
 import type { MeasurementKey } from '@/domain/log/numericFields';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -89,22 +89,23 @@ function NumberTile({
 export const MeasurementTiles = memo(function MeasurementTiles(
   form: MeasurementTilesProps,
 ): ReactElement {
+  const TilePair = useIsExtraCompact() ? Stack : Row;
   return (
     <>
       <Stack gap="xs">
-        <Row align="stretch">
+        <TilePair gap="sm" align="stretch">
           <StartTile {...form} />
           <NumberTile {...form} fieldKey="durationMin" />
-        </Row>
+        </TilePair>
         <FieldError message={form.errors.get('start')} />
         <FieldError message={form.errors.get('durationMin')} />
       </Stack>
       {form.sections.hasHeartRate && (
         <Stack gap="xs">
-          <Row align="stretch">
+          <TilePair gap="sm" align="stretch">
             <NumberTile {...form} fieldKey="avgHr" />
             <NumberTile {...form} fieldKey="energyKcal" />
-          </Row>
+          </TilePair>
           <FieldError message={form.errors.get('avgHr')} />
           <FieldError message={form.errors.get('energyKcal')} />
         </Stack>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { joinFacts } from '@/components/common/joinFacts';
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { Chip, IconButton, ListRow, Sheet, Stack, Text, useIsCompact } from '@/components/ui';
 import { listRepeatableSessions, repeatSession } from '@/domain/log/createDraft';
@@ -13,13 +14,11 @@ const LABEL = 'Repeat last';
 
 function describeSession(session: SessionWithSets, now: number): string {
   const exerciseCount = new Set(session.topSets.map(({ exerciseId }) => exerciseId)).size;
-  return [
+  return joinFacts([
     capitalizeText(formatRelativeDate(session.localDate, toLocalDate(now))),
     formatDuration(session.durationMin),
-    exerciseCount > 0 && formatCount(exerciseCount, 'exercise'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    ...(exerciseCount > 0 ? [formatCount(exerciseCount, 'exercise')] : []),
+  ]);
 }
 
 /** Offers the latest session of each kind. Absent until there is one. */

@@ -68,7 +68,7 @@ export const SetRow = memo(function SetRow({
   const setCountText = draftSet.setCount || EMPTY_VALUE;
   return (
     <Stack gap="xs">
-      <Row gap="xs" align="stretch" isWrapping={isStacked} style={styles.row}>
+      <Row gap="xs" align="stretch" isWrapping={isStacked} style={!isStacked && styles.singleLine}>
         {renderStepper('weight')}
         {renderStepper('reps')}
         <FieldAnchor fieldId={getId('setCount')}>
@@ -94,7 +94,7 @@ export const SetRow = memo(function SetRow({
 
 const styles = StyleSheet.create({
   // Extends into the card's padding, so that each of the seven targets is wide enough.
-  row: { marginHorizontal: -spacing.sm },
+  singleLine: { marginHorizontal: -spacing.sm },
   weight: { flex: 1.12, minWidth: MIN_STEPPER_WIDTH },
   reps: { flex: 1, minWidth: MIN_STEPPER_WIDTH },
   fullWidth: { width: '100%' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Figure, Text, Touchable } from '@/components/ui';
+import { Card, Figure, Text, Touchable, useIsExtraCompact } from '@/components/ui';
 import { colors, spacing } from '@/theme/tokens';
 
 import { FieldAnchor } from './FieldAnchor';
@@ -16,7 +16,7 @@ interface ValueTileProps {
   onPress: () => void;
 }
 
-/** A labelled value that takes an equal share of its row. */
+/** A labelled value that takes an equal share of its row, or a row of its own at a large font scale. */
 export function ValueTile({
   fieldId,
   label,
@@ -26,8 +26,9 @@ export function ValueTile({
   isInvalid,
   onPress,
 }: ValueTileProps): ReactElement {
+  const isStacked = useIsExtraCompact();
   return (
-    <FieldAnchor fieldId={fieldId} style={styles.tile}>
+    <FieldAnchor fieldId={fieldId} style={!isStacked && styles.tile}>
       <Touchable aria-label={`${label}, ${value} ${unit}`} onPress={onPress} style={styles.target}>
         <Card
           gap="xxs"
@@ -44,7 +45,7 @@ export function ValueTile({
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   target: { flexGrow: 1 },
-  card: { flexGrow: 1, paddingVertical: spacing.md },
+  card: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.md },
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.red },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { joinFacts } from '@/components/common/joinFacts';
 import { getSessionIcon } from '@/components/common/sessionIcons';
 import { Button, ListRow, Sheet, Stack } from '@/components/ui';
 import { attachDraftWorkout, detachDraftWorkout } from '@/domain/log/draftWorkouts';
@@ -23,7 +24,7 @@ function describeWorkout(workout: HealthWorkout, now: number): string {
     workout.energyKcal && `${formatNumber(workout.energyKcal)} kcal`,
   ];
   const startText = capitalizeText(formatRelativeDateTime(workout.start, now));
-  return `${startText}\n${measurements.filter(Boolean).join(' · ')}`;
+  return `${startText}\n${joinFacts(measurements.filter((text) => typeof text === 'string'))}`;
 }
 
 export function AttachedWorkoutRow({
@@ -39,7 +40,7 @@ export function AttachedWorkoutRow({
       tone="green"
       title={`${SPORT_DEFINITIONS[workout.sport].label} attached`}
       subtitle={describeWorkout(workout, data.now)}
-      trailing={
+      value={
         isDetachable && (
           <Button
             label="Detach"

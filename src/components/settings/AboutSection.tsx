@@ -16,7 +16,7 @@ export function AboutSection(): ReactElement {
         subtitle="Everything stays on this phone"
         onPress={() => navigation.navigate('Privacy')}
       />
-      <ListRow icon="information-outline" title="Version" trailing={<Text>{appVersion}</Text>} />
+      <ListRow icon="information-outline" title="Version" value={<Text>{appVersion}</Text>} />
     </ListSection>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListSection } from '@/components/common/ListSection';
 import { ProgressDialog } from '@/components/data/ProgressDialog';
-import { Icon, ListRow, Toggle } from '@/components/ui';
+import { Icon, ListRow, ToggleRow } from '@/components/ui';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLongAction, type LongAction } from '@/hooks/useLongAction';
 import { createCsvExport } from '@/services/export/exportCsv';
@@ -55,16 +55,11 @@ export function ExportSection(): ReactElement {
           hasChevron={false}
           onPress={jsonExport.run}
         />
-        <ListRow
+        <ToggleRow
           icon="pulse"
           title="Include biometrics"
-          trailing={
-            <Toggle
-              accessibilityLabel="Include biometrics"
-              value={includesBiometrics}
-              onChange={(isOn) => saveSettings({ includeBiometricsInExport: isOn })}
-            />
-          }
+          value={includesBiometrics}
+          onChange={(isOn) => saveSettings({ includeBiometricsInExport: isOn })}
         />
       </ListSection>
       <ProgressDialog progress={csvExport.progress ?? jsonExport.progress} />

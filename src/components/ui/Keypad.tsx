@@ -154,7 +154,13 @@ export function Keypad({
     <Animated.View entering={ENTERING} style={styles.keypad}>
       <Row style={styles.header}>
         <Row accessible aria-live="polite" isFlexible>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" isFlexible>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            isFlexible
+          >
             {label}
           </Text>
           <Figure value={value} unit={unit} variant="cardTitle" color="accent" />

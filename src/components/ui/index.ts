@@ -29,7 +29,7 @@ export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { FieldError, TextField } from './TextField';
 export { showToast } from './toast';
-export { Toggle } from './Toggle';
+export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
 export { useAnimatedNumber } from './useAnimatedNumber';
 export { useBackHandler } from './useBackHandler';

@@ -179,7 +179,7 @@ test('a share sheet that fails shows the cause and records no backup', async () 
 test('the biometrics switch adds health values to the JSON export', async () => {
   await openSettings();
 
-  fireEvent(screen.getByLabelText('Include biometrics'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Include biometrics' }));
   await flushEffects();
 
   expect(await shareFile('Export JSON')).toContain('"hrvMs": 61.5');

@@ -19,8 +19,8 @@ export function NewRecordCard({ name, record }: { name: string; record: RecordSe
           {previousE1rm === null ? 'First record' : formatE1rmGain(e1rm, previousE1rm, units)}
         </Text>
       </Row>
-      <Row gap="md" align="flex-end">
-        <Stack isFlexible>
+      <Row align="flex-end" justify="space-between" isWrapping>
+        <Stack style={styles.exercise}>
           <Text variant="rowTitle">{name}</Text>
           <Text variant="detail">{formatSingleSet(record, units)}</Text>
         </Stack>
@@ -30,4 +30,7 @@ export function NewRecordCard({ name, record }: { name: string; record: RecordSe
   );
 }
 
-const styles = StyleSheet.create({ card: { borderColor: addAlpha(colors.amber, 0.3) } });
+const styles = StyleSheet.create({
+  card: { borderColor: addAlpha(colors.amber, 0.3) },
+  exercise: { flexShrink: 1 },
+});
