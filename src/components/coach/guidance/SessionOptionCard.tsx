@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 
 import { joinFacts } from '@/components/common/joinFacts';
 import { getSessionIcon } from '@/components/common/sessionIcons';
-import { Badge, Button, Card, Divider, IconTile, Row, Stack, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  CardHeader,
+  Divider,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { createOptionTemplate } from '@/domain/coaching/optionTemplate';
 import { formatLogLabel } from '@/domain/coaching/phrases';
 import { ACTIVITY_LABELS } from '@/models/activity';
@@ -19,10 +29,8 @@ function UsualExerciseRow({ exercise, latestSets }: UsualExercise): ReactElement
   const units = useSettingsStore((settings) => settings.units);
   const topSet = findMaxBy(latestSets, ({ weightKg }) => weightKg);
   return (
-    <Row accessible>
-      <Text color="text" isFlexible>
-        {exercise.name}
-      </Text>
+    <Row accessible justify="space-between" gap="xs" isWrapping>
+      <Text color="text">{exercise.name}</Text>
       {topSet && (
         <Text variant="detail" isTabular>
           {formatSingleSet(topSet, units)}
@@ -71,12 +79,9 @@ export function SessionOptionCard({
         <>
           <Divider />
           <Stack gap="xs">
-            <Row align="flex-end">
-              <Text variant="caption" isFlexible>
-                Usual exercises
-              </Text>
-              <Text variant="caption">Last time</Text>
-            </Row>
+            <CardHeader caption="Usual exercises">
+              <Text variant="detail">Last time</Text>
+            </CardHeader>
             {exercises.map((usual) => (
               <UsualExerciseRow key={usual.exercise.id} {...usual} />
             ))}
