@@ -22,11 +22,9 @@ function Section({ heading, paragraphs, rows }: ArticleSection): ReactElement {
       {rows && (
         <ListCard>
           {rows.map(([label, value]) => (
-            <Row key={label} accessible gap="md" style={styles.tableRow}>
-              <Text style={styles.rowLabel}>{label}</Text>
-              <Text variant="label" align="right" isFlexible>
-                {value}
-              </Text>
+            <Row key={label} accessible justify="space-between" isWrapping style={styles.tableRow}>
+              <Text>{label}</Text>
+              <Text variant="label">{value}</Text>
             </Row>
           ))}
         </ListCard>
@@ -73,5 +71,4 @@ export function ArticleBody({ articleId }: { articleId: ArticleId }): ReactEleme
 const styles = StyleSheet.create({
   article: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   tableRow: { paddingVertical: spacing.md },
-  rowLabel: { maxWidth: '50%' },
 });

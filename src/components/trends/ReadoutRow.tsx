@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 
@@ -12,19 +11,11 @@ export function ReadoutRow({
   value: string | null;
 }): ReactElement {
   return (
-    <Row accessible>
-      <Text isFlexible>{label}</Text>
-      <Text
-        variant="label"
-        color={value ? 'text' : 'textSecondary'}
-        align="right"
-        isTabular
-        style={styles.value}
-      >
+    <Row accessible justify="space-between" gap="xs" isWrapping>
+      <Text>{label}</Text>
+      <Text variant="label" color={value ? 'text' : 'textSecondary'} isTabular>
         {value ?? 'Too few days'}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: '68%' } });

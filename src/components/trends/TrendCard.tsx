@@ -42,14 +42,14 @@ export function TrendCard({ series }: { series: TrendSeries }): ReactElement {
     >
       <Card gap="xs">
         <Row gap="xs">
-          <Text variant="caption" isFlexible>
-            {title}
-          </Text>
-          {latestDay && latestDay.date !== range.to && (
-            <Text variant="detail">
-              {capitalizeText(formatRelativeDate(latestDay.date, range.to))}
-            </Text>
-          )}
+          <Row isFlexible justify="space-between" gap="xs" isWrapping>
+            <Text variant="caption">{title}</Text>
+            {latestDay && latestDay.date !== range.to && (
+              <Text variant="detail">
+                {capitalizeText(formatRelativeDate(latestDay.date, range.to))}
+              </Text>
+            )}
+          </Row>
           <Icon name="chevron-right" />
         </Row>
         {latestDay ? (
