@@ -27,7 +27,7 @@ const SCREEN_ROUTES: Record<string, ScreenRoute> = {
   Muscles: { tab: 'Muscles', loadedText: 'Fatigued' },
   'Muscle detail': { tab: 'Muscles', buttons: ['Details of Chest'], loadedText: 'Last workout' },
   History: { tab: 'History', loadedText: 'Last week' },
-  'Session detail': { tab: 'History', buttons: [/^Legs, Mon,? 11/], loadedText: 'Top sets' },
+  'Session detail': { tab: 'History', buttons: [/, Yesterday, /], loadedText: 'Top sets' },
   Trends: { tab: 'Trends', loadedText: 'Your patterns' },
   Learn: { buttons: ['Learn'], loadedText: 'How your score works' },
   Settings: { buttons: ['Settings'], loadedText: 'Include biometrics' },

@@ -49,7 +49,7 @@ test('history, session detail and records', async ({ page }) => {
 test('a session with a long name and notes', async ({ page }) => {
   await openApp(page);
   await clickControl(page, 'History', 'tab');
-  await clickControl(page, /^Legs, Mon,? 11/);
+  await clickControl(page, /^Legs, Tue,? 12/);
   await clickControl(page, 'Edit');
   await page
     .getByLabel('Name', { exact: true })
@@ -102,8 +102,8 @@ test('a session without muscles, and a merged exercise', async ({ page }) => {
 test('a session deleted from a later screen', async ({ page }) => {
   await openApp(page);
   await clickControl(page, 'History', 'tab');
-  await clickControl(page, /^Legs, Mon,? 11/);
-  for (const name of [/^Back squat/, /^Mon,? 11 Jan/, 'Delete session', 'Delete']) {
+  await clickControl(page, /^Legs, Tue,? 12/);
+  for (const name of [/^Back squat/, /^Tue,? 12 Jan/, 'Delete session', 'Delete']) {
     await clickControl(page, name);
   }
   await page.getByText('Session deleted').waitFor();

@@ -38,7 +38,7 @@ test('log: the planned day', async ({ page }) => {
   await saveScreenshot(page, 'log-draft');
   await pressKeys(page, ['Close', 'Keep as draft']);
   await clickControl(page, 'History', 'tab');
-  await clickControl(page, /^Legs, Mon,? 11/);
+  await clickControl(page, /^Legs, Tue,? 12/);
   await clickControl(page, 'Log again');
   await saveScreenshot(page, 'log-draft-or-template');
   await clickControl(page, 'Finish draft');
@@ -84,7 +84,7 @@ test('log: first use, errors and a custom exercise', async ({ page }) => {
 });
 
 test('log: cardio with a health workout', async ({ page }) => {
-  await openApp(page, 'established', '2027-01-10T12:00');
+  await openApp(page, 'established', '2027-01-11T12:00');
   await clickControl(page, 'Log');
   await clickControl(page, 'Cardio', 'radio');
   await saveScreenshot(page, 'log-cardio');
