@@ -12,8 +12,9 @@ export async function recordRingOffsets(page: Page): Promise<void> {
     const attributeName = 'stroke-dashoffset';
     window.ringOffsets = new Set();
     new MutationObserver((mutations) => {
-      for (const { target } of mutations)
-        {window.ringOffsets.add((target as Element).getAttribute(attributeName));}
+      for (const { target } of mutations) {
+        window.ringOffsets.add((target as Element).getAttribute(attributeName));
+      }
     }).observe(document, { subtree: true, attributeFilter: [attributeName] });
   });
 }

@@ -4,6 +4,8 @@ import Toast from 'react-native-root-toast';
 import { colors, radii, sizes, spacing, textVariants } from '@/theme/tokens';
 
 const ERROR_DURATION_MS = 5000;
+/** Clears the raised Log button and a form's main action. */
+const BOTTOM_OFFSET = sizes.logButton + spacing.xxxl;
 
 const BORDER_COLORS = { success: colors.green, info: colors.outline, error: colors.red } as const;
 
@@ -12,8 +14,7 @@ let visibleToast: unknown;
 export function showToast(message: string, kind: keyof typeof BORDER_COLORS = 'success'): void {
   if (visibleToast) Toast.hide(visibleToast);
   visibleToast = Toast.show(message, {
-    // At the top, where it covers neither the tab bar nor a form's main action.
-    position: spacing.sm,
+    position: -BOTTOM_OFFSET,
     duration: kind === 'error' ? ERROR_DURATION_MS : Toast.durations.LONG,
     opacity: 1,
     shadow: false,

@@ -18,7 +18,7 @@ export interface ScoreFactor {
 /** Each wording says whether the change is good, since a low heart rate is and a low HRV is not. */
 const SIGNAL_WORDING = {
   hrv: { unit: 'ms', positive: 'up', negative: 'down', neutral: 'near your usual' },
-  rhr: { unit: 'bpm', positive: 'nicely low', negative: 'raised', neutral: 'steady' },
+  rhr: { unit: 'bpm', positive: 'low', negative: 'raised', neutral: 'steady' },
 } as const;
 
 function describeReading(
