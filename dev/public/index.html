@@ -32,6 +32,9 @@
         #root {
           width: 390px;
           height: min(844px, 100vh);
+          box-sizing: border-box;
+          padding-top: 20px;
+          background: #12181d;
           overflow: hidden;
           border-radius: 32px;
           transform: translateZ(0);

@@ -81,3 +81,13 @@ test.describe('with reduced motion', () => {
     expect(new Set(opacities).size).toBe(1);
   });
 });
+
+test('the body’s overlays stay inside the preview’s frame in a desktop window', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await openApp(page);
+  await clickControl(page, 'Muscles', 'tab');
+
+  await expect(page.getByText('Drag to turn')).toBeInViewport({ ratio: 1 });
+});

@@ -26,6 +26,7 @@ export function showToast(message: string, kind: keyof typeof BORDER_COLORS = 's
 
 const styles = StyleSheet.create({
   container: {
+    marginHorizontal: spacing.xl,
     backgroundColor: colors.raised,
     borderWidth: sizes.hairline,
     borderRadius: radii.button,

@@ -43,7 +43,7 @@ export function BodyViewer({
   });
 
   return (
-    <View style={[styles.frame, size]}>
+    <View style={styles.frame}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -75,7 +75,8 @@ export function BodyViewer({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center' },
+  // The frame takes its parent's width, so the overlays stay on screen whatever the window's is.
+  frame: { alignItems: 'center', overflow: 'hidden' },
   // The native canvas would otherwise claim every touch with its own PanResponder.
   nonInteractive: { pointerEvents: 'none' },
   hint: { position: 'absolute', top: spacing.sm, left: 0 },
