@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import { colors, radii, sizes, spacing, textVariants } from '@/theme/tokens';
@@ -14,7 +14,8 @@ let visibleToast: unknown;
 export function showToast(message: string, kind: keyof typeof BORDER_COLORS = 'success'): void {
   if (visibleToast) Toast.hide(visibleToast);
   visibleToast = Toast.show(message, {
-    position: -BOTTOM_OFFSET,
+    // The library avoids only a keyboard that opens after the toast, and only on iOS.
+    position: Keyboard.isVisible() ? spacing.sm : -BOTTOM_OFFSET,
     duration: kind === 'error' ? ERROR_DURATION_MS : Toast.durations.LONG,
     opacity: 1,
     shadow: false,
