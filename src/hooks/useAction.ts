@@ -21,7 +21,7 @@ export function useAction<Args extends unknown[]>(
   // State updates after the next render, which is too late for a double tap.
   const isRunningRef = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -36,5 +36,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }
